@@ -1,0 +1,24 @@
+import type { Rect } from '../domain/geometry';
+
+/** A region, in source pixels, of the sandbox photo at `path`. */
+export interface PhotoRegion {
+  path: string;
+  rect: Rect;
+}
+
+export type TextScript = 'Latin' | 'Japanese' | 'Chinese' | 'Korean';
+
+export interface RecognizedLine {
+  text: string;
+  script: TextScript;
+  /** In source pixels; `null` when the recogniser reports no position. */
+  frame: Rect | null;
+}
+
+/** On-device image analysis. */
+export interface Vision {
+  /** Returns the unpadded face boxes inside `region`, in source pixels. */
+  detectFaces(region: PhotoRegion): Promise<Rect[]>;
+  /** Returns the lines that every script's model reads inside `region`, with duplicates. */
+  recognizeText(region: PhotoRegion): Promise<RecognizedLine[]>;
+}
