@@ -37,3 +37,11 @@ export function limitTextEdit(previousText: string, nextText: string, limit: num
   const suffix = next.slice(next.length - suffixLength);
   return [...next.slice(0, limit - suffixLength), ...suffix].join('');
 }
+
+/** Removes the differences of case, Latin accents and character width, for matching. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+}

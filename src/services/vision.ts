@@ -1,18 +1,12 @@
 import type { Rect } from '../domain/geometry';
+import type { RecognizedLine, TextScript } from '../domain/recognizedText';
+
+export type { RecognizedLine, TextScript };
 
 /** A region, in source pixels, of the sandbox photo at `path`. */
 export interface PhotoRegion {
   path: string;
   rect: Rect;
-}
-
-export type TextScript = 'Latin' | 'Japanese' | 'Chinese' | 'Korean';
-
-export interface RecognizedLine {
-  text: string;
-  script: TextScript;
-  /** In source pixels; `null` when the recogniser reports no position. */
-  frame: Rect | null;
 }
 
 /** On-device image analysis. */
