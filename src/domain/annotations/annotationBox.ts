@@ -1,0 +1,108 @@
+import type { Annotation, PhotoLayer } from '../card';
+import { getCropRect } from '../cropRect';
+import type { Point, Rect, Size } from '../geometry';
+
+/** An annotation's geometry in source pixels, which no crop changes. */
+export interface AnnotationBox extends Size {
+  center: Point;
+  /** Clockwise degrees around `center`. */
+  rotation: number;
+}
+
+export type LayerGeometry = Pick<PhotoLayer, 'crop' | 'width' | 'height'>;
+
+export function getRectCenter(rect: Rect): Point {
+  'worklet';
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+/** Rotates `vector` clockwise on screen, where the y axis points down. */
+export function rotateVector(vector: Point, degrees: number): Point {
+  'worklet';
+  const radians = (degrees * Math.PI) / 180;
+  const cosine = Math.cos(radians);
+  const sine = Math.sin(radians);
+  return { x: vector.x * cosine - vector.y * sine, y: vector.x * sine + vector.y * cosine };
+}
+
+/** Converts to the box's unrotated coordinate system, whose origin is the box centre. */
+export function convertToLocalPoint(box: AnnotationBox, sourcePoint: Point): Point {
+  'worklet';
+  const offset = { x: sourcePoint.x - box.center.x, y: sourcePoint.y - box.center.y };
+  return rotateVector(offset, -box.rotation);
+}
+
+export function convertToSourcePoint(box: AnnotationBox, localPoint: Point): Point {
+  'worklet';
+  const offset = rotateVector(localPoint, box.rotation);
+  return { x: box.center.x + offset.x, y: box.center.y + offset.y };
+}
+
+/** Returns 0 for a point inside `box`. */
+export function getDistanceToBox(box: AnnotationBox, sourcePoint: Point): number {
+  'worklet';
+  const { x, y } = convertToLocalPoint(box, sourcePoint);
+  return Math.hypot(
+    Math.max(0, Math.abs(x) - box.width / 2),
+    Math.max(0, Math.abs(y) - box.height / 2),
+  );
+}
+
+export function getAnnotationBox(annotation: Annotation, layer: LayerGeometry): AnnotationBox {
+  const cropRect = getCropRect(layer);
+  return {
+    center: {
+      x: cropRect.x + (annotation.x + annotation.w / 2) * cropRect.width,
+      y: cropRect.y + (annotation.y + annotation.h / 2) * cropRect.height,
+    },
+    width: annotation.w * cropRect.width,
+    height: annotation.h * cropRect.height,
+    rotation: annotation.rotation,
+  };
+}
+
+/** Converts `box` to the fields that an annotation of `layer` stores. */
+export function getAnnotationFields(
+  box: AnnotationBox,
+  layer: LayerGeometry,
+): Pick<Annotation, 'x' | 'y' | 'w' | 'h' | 'rotation'> {
+  const cropRect = getCropRect(layer);
+  return {
+    x: (box.center.x - box.width / 2 - cropRect.x) / cropRect.width,
+    y: (box.center.y - box.height / 2 - cropRect.y) / cropRect.height,
+    w: box.width / cropRect.width,
+    h: box.height / cropRect.height,
+    rotation: box.rotation,
+  };
+}
+
+/** An arrow's box is as wide as its head, which is this multiple of its `strokeWidth`. */
+export const ARROW_WIDTH_PER_STROKE = 6;
+
+export function setAnnotationBox(
+  annotation: Annotation,
+  layer: LayerGeometry,
+  box: AnnotationBox,
+): Annotation {
+  const strokeWidth =
+    annotation.type === 'arrow' ? box.width / ARROW_WIDTH_PER_STROKE : annotation.strokeWidth;
+  return { ...annotation, ...getAnnotationFields(box, layer), strokeWidth };
+}
+
+/** Makes `annotation` cover `rect`, given in source pixels, without rotation. */
+export function fitAnnotationToRect(
+  annotation: Annotation,
+  rect: Rect,
+  layer: LayerGeometry,
+): Annotation {
+  const box = { center: getRectCenter(rect), width: rect.width, height: rect.height, rotation: 0 };
+  return setAnnotationBox(annotation, layer, box);
+}
+
+export function containsPoint(
+  annotation: Annotation,
+  layer: LayerGeometry,
+  sourcePoint: Point,
+): boolean {
+  return getDistanceToBox(getAnnotationBox(annotation, layer), sourcePoint) === 0;
+}

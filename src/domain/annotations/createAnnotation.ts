@@ -1,0 +1,90 @@
+import type { Annotation, AnnotationType, PhotoLayer } from '../card';
+import { getFitScale, type Point, type Rect, type Size } from '../geometry';
+import {
+  ARROW_WIDTH_PER_STROKE,
+  getAnnotationBox,
+  getAnnotationFields,
+  getRectCenter,
+} from './annotationBox';
+import { estimateLabelSize } from './labelSize';
+import { getBaseLength, getStrokeWidth } from './thickness';
+
+export interface AnnotationOptions {
+  id: string;
+  type: AnnotationType;
+  color: string;
+  text?: string;
+  source?: Annotation['source'];
+  layer: PhotoLayer;
+  /** The part of the photo that is on screen, in source pixels. */
+  visibleRect: Rect;
+  /** A label's width divided by its height; estimated from `text` when omitted. */
+  textAspectRatio?: number;
+}
+
+// Fractions of the base length of `visibleRect`.
+const ARROW_LENGTH = 0.26;
+const CIRCLE_DIAMETER = 0.24;
+const MOSAIC_SIDE = 0.16;
+const FONT_SIZE = 0.042;
+
+const MAX_VISIBLE_FRACTION = 0.9;
+/** The distance between candidate centres, as a fraction of the short edge of `visibleRect`. */
+const OFFSET_STEP = 0.09;
+const OFFSET_MULTIPLES = [0, 1, -1, 2, -2, 3, -3];
+
+function getDefaultSize(options: AnnotationOptions, strokeWidth: number): Size {
+  const baseLength = getBaseLength(options.visibleRect);
+  switch (options.type) {
+    case 'arrow':
+      return { width: strokeWidth * ARROW_WIDTH_PER_STROKE, height: ARROW_LENGTH * baseLength };
+    case 'circle':
+      return { width: CIRCLE_DIAMETER * baseLength, height: CIRCLE_DIAMETER * baseLength };
+    case 'mosaic':
+      return { width: MOSAIC_SIDE * baseLength, height: MOSAIC_SIDE * baseLength };
+    case 'text': {
+      const { width, height } = estimateLabelSize(options.text ?? '');
+      const size = { width: height * (options.textAspectRatio ?? width / height), height };
+      const fontSize = Math.min(
+        FONT_SIZE * baseLength,
+        getFitScale(size, options.visibleRect) * MAX_VISIBLE_FRACTION,
+      );
+      return { width: size.width * fontSize, height: size.height * fontSize };
+    }
+  }
+}
+
+/** Returns the first unoccupied point on a diagonal through the centre of `visibleRect`. */
+function findFreeCenter({ layer, visibleRect }: AnnotationOptions, size: Size): Point {
+  const center = getRectCenter(visibleRect);
+  const step = OFFSET_STEP * Math.min(visibleRect.width, visibleRect.height);
+  const maxOffsetX = (visibleRect.width - size.width) / 2;
+  const occupiedCenters = layer.annotations.map((other) => getAnnotationBox(other, layer).center);
+  const candidates = OFFSET_MULTIPLES.map((multiple) => ({
+    x: center.x + Math.sign(multiple) * Math.min(Math.abs(multiple) * step, maxOffsetX),
+    y: center.y + multiple * step,
+  }));
+  const countOccupants = ({ x, y }: Point) =>
+    occupiedCenters.filter((other) => Math.hypot(other.x - x, other.y - y) < step / 2).length;
+  return candidates.reduce((best, candidate) =>
+    countOccupants(candidate) < countOccupants(best) ? candidate : best,
+  );
+}
+
+/** A label's box is an estimate until `changeLabelText` has measured its text. */
+export function createAnnotation(options: AnnotationOptions): Annotation {
+  const { id, type, color, text = '', source = 'manual', layer, visibleRect } = options;
+  const hasStroke = type === 'arrow' || type === 'circle';
+  const strokeWidth = hasStroke ? getStrokeWidth('medium', visibleRect) : 0;
+  const size = getDefaultSize(options, strokeWidth);
+  const box = { ...size, center: findFreeCenter(options, size), rotation: 0 };
+  return {
+    id,
+    type,
+    ...getAnnotationFields(box, layer),
+    color,
+    text: type === 'text' ? text : null,
+    strokeWidth,
+    source,
+  };
+}
