@@ -6,7 +6,7 @@ import type { Size } from '../geometry';
  */
 export const LABEL_METRICS = {
   lineHeight: 1.25,
-  maxLineWidth: 13,
+  maxLineWidth: 15,
   horizontalPadding: 0.8,
   verticalPadding: 0.32,
   cornerRadius: 0.55,

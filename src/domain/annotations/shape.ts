@@ -7,7 +7,7 @@ export interface Shape extends Pick<Annotation, 'id' | 'type' | 'color' | 'text'
 }
 
 /** Labels are on top, so that an arrow can start under one. */
-const Z_INDEXES = { mosaic: 0, circle: 1, arrow: 1, text: 2 };
+const Z_INDEXES = { mosaic: 0, circle: 1, arrow: 2, text: 3 };
 
 /** Returns the annotations of `layer` in drawing order, bottom first. */
 export function getShapes(layer: PhotoLayer): Shape[] {

@@ -14,10 +14,11 @@ export type Thickness = (typeof THICKNESSES)[number];
 /** Fractions of the cropped photo's base length. */
 const STROKE_FRACTIONS: Record<Thickness, number> = { thin: 0.009, medium: 0.014, thick: 0.021 };
 
-/** The length that default sizes are fractions of: the long edge, limited on a panorama. */
+/** The length that default sizes are fractions of: the long edge of a 4:3 area of the same size. */
 export function getBaseLength({ width, height }: Size): number {
   'worklet';
-  return Math.min(Math.max(width, height), 2 * Math.min(width, height));
+  // The second term keeps annotations inside a panorama.
+  return Math.min(Math.sqrt((width * height * 4) / 3), 2 * Math.min(width, height));
 }
 
 export function getStrokeWidth(thickness: Thickness, photoSize: Size): number {

@@ -47,8 +47,8 @@ export function drawOutlinedPath(
   canvas.translate(offset.x, offset.y);
   canvas.drawPath(path, shadowPaint);
   canvas.restore();
+  // The native mask filter has no `dispose` method, despite its type; it is garbage collected.
   shadowPaint.dispose();
-  blur.dispose();
 
   paint.setColor(Skia.Color(OUTLINE_COLOR));
   canvas.drawPath(path, paint);
