@@ -1,10 +1,12 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import type { FileStore } from '../services/fileStore';
+import { decodeOpaqueImage } from './images';
 
 /** A decoded photo that stays valid until `release` is called. */
 export interface PhotoLease {
   image: SkImage;
+  /** A repeated call has no effect. */
   release(): void;
 }
 
@@ -22,9 +24,7 @@ export function createPhotoCache(files: FileStore): PhotoCache {
   const entries = new Map<string, CacheEntry>();
 
   async function decodePhoto(path: string): Promise<SkImage> {
-    const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(await files.readFile(path)));
-    if (!image) throw new Error(`The file at path "${path}" is not an image.`);
-    return image;
+    return decodeOpaqueImage(await files.readFile(path));
   }
 
   return {
@@ -36,9 +36,12 @@ export function createPhotoCache(files: FileStore): PhotoCache {
         entries.delete(path);
         throw error;
       });
+      let isReleased = false;
       return {
         image,
         release() {
+          if (isReleased) return;
+          isReleased = true;
           entry.leaseCount -= 1;
           if (entry.leaseCount > 0) return;
           entries.delete(path);

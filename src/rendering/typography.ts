@@ -12,6 +12,8 @@ export interface ParagraphStyle {
   language: LanguageCode;
   /** A multiple of `fontSize`. */
   lineHeight?: number;
+  /** A multiple of `fontSize`; negative values tighten large text. */
+  letterSpacing?: number;
   isCentered?: boolean;
 }
 
@@ -28,15 +30,22 @@ const FONT_WEIGHTS = { regular: 400, semiBold: 600, bold: 700, icons: 400 };
 export async function loadTypography(fonts: FontSource): Promise<Typography> {
   const provider = Skia.TypefaceFontProvider.Make();
   for (const { family, bytes } of await fonts.loadFonts()) {
-    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
+    const data = Skia.Data.fromBytes(bytes);
+    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
+    data.dispose();
     if (!typeface) throw new Error(`The font file for family "${family}" is invalid.`);
     provider.registerFont(typeface, family);
   }
 
+  // Builders are reused: a native builder has no `dispose`, and each one has its own font caches.
+  const leftBuilder = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Left }, provider);
+  const centerBuilder = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, provider);
+
   return {
     createParagraph(text, style, maxWidth) {
-      const textAlign = style.isCentered ? TextAlign.Center : TextAlign.Left;
-      const builder = Skia.ParagraphBuilder.Make({ textAlign }, provider);
+      const builder = style.isCentered ? centerBuilder : leftBuilder;
+      builder.reset();
+      // Native Skia throws on a style key whose value is `undefined`.
       builder.pushStyle({
         color: Skia.Color(style.color),
         fontFamilies: [FONT_FAMILIES[style.font], ...fonts.getFallbackFamilies(style.language)],
@@ -44,6 +53,7 @@ export async function loadTypography(fonts: FontSource): Promise<Typography> {
         fontStyle: { weight: FONT_WEIGHTS[style.font] },
         heightMultiplier: style.lineHeight ?? DEFAULT_LINE_HEIGHT,
         halfLeading: true,
+        letterSpacing: (style.letterSpacing ?? 0) * style.fontSize,
         locale: style.language,
       });
       builder.addText(text);

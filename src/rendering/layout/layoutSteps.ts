@@ -1,0 +1,102 @@
+import type { Direction, PhotoLayer } from '../../domain/card';
+import { getCropRect } from '../../domain/cropRect';
+import { DIRECTION_ICONS } from '../../theme/icons';
+import { CARD_WIDTH, COLORS, PHOTO_RADIUS, TEXT_STYLES } from './cardStyle';
+import {
+  arrangeColumn,
+  arrangeRow,
+  centerBlock,
+  createBox,
+  createPhoto,
+  EMPTY_BLOCK,
+  offsetBlock,
+  overlayBlocks,
+  padBlock,
+  type Block,
+} from './elements';
+import { fitPhoto } from './fitPhoto';
+import { layoutIcon, layoutText, type LayoutContext } from './layoutText';
+
+const MARGIN = 40;
+const BADGE_SIZE = 68;
+const COLUMN_GAP = 24;
+const STEP_GAP = 32;
+const STEP_WIDTH = CARD_WIDTH - 2 * MARGIN - BADGE_SIZE - COLUMN_GAP;
+const MAX_PHOTO_HEIGHT = 600;
+const SIDE_PHOTO_BOUNDS = { width: 560, height: MAX_PHOTO_HEIGHT };
+const WIDE_PHOTO_BOUNDS = { width: STEP_WIDTH, height: MAX_PHOTO_HEIGHT };
+/** Above this width-to-height ratio, a photo would be too small beside its caption. */
+const PANORAMA_ASPECT_RATIO = 1.9;
+const DIRECTION_TILE = { size: 80, radius: 22, iconSize: 50, gap: 16 };
+const DOT = { size: 6, pitch: 16 };
+
+function layoutDirection(direction: Direction, width: number, context: LayoutContext): Block {
+  const { size, radius, iconSize, gap } = DIRECTION_TILE;
+  const isArrival = direction === 'arrive';
+  const tile = centerBlock(
+    layoutIcon(DIRECTION_ICONS[direction], iconSize, isArrival ? COLORS.onAccent : COLORS.accent),
+    createBox(
+      { width: size, height: size },
+      isArrival ? COLORS.accent : COLORS.accentSubtle,
+      radius,
+    ),
+  );
+  const name = context.labels.directions[direction];
+  const label = layoutText(name, TEXT_STYLES.direction, width - size - gap, context);
+  return arrangeRow([tile, label], gap, 'center');
+}
+
+function layoutCaption(layer: PhotoLayer, width: number, context: LayoutContext): Block {
+  const instruction = layoutText(layer.instruction, TEXT_STYLES.instruction, width, context);
+  // Without a direction, the first line is level with the step number.
+  if (!layer.direction) return padBlock(instruction, 0, 10, 0);
+  return arrangeColumn([layoutDirection(layer.direction, width, context), instruction], 16);
+}
+
+function layoutWideStep(layer: PhotoLayer, context: LayoutContext): Block {
+  const photo = createPhoto(layer, fitPhoto(layer, WIDE_PHOTO_BOUNDS), PHOTO_RADIUS);
+  return arrangeColumn([layoutCaption(layer, STEP_WIDTH, context), photo], 20);
+}
+
+function layoutSideBySideStep(layer: PhotoLayer, context: LayoutContext): Block {
+  const photo = createPhoto(layer, fitPhoto(layer, SIDE_PHOTO_BOUNDS), PHOTO_RADIUS);
+  const caption = layoutCaption(layer, STEP_WIDTH - photo.width - COLUMN_GAP, context);
+  return arrangeRow([photo, caption], COLUMN_GAP);
+}
+
+function layoutBadge(stepNumber: number, context: LayoutContext): Block {
+  return centerBlock(
+    layoutText(String(stepNumber), TEXT_STYLES.stepNumber, BADGE_SIZE, context),
+    createBox({ width: BADGE_SIZE, height: BADGE_SIZE }, COLORS.surfaceInverse, BADGE_SIZE / 2),
+  );
+}
+
+/** Lays out the dotted line from a step's badge to the next badge, which is `distance` below it. */
+function layoutConnector(distance: number): Block {
+  const length = distance - BADGE_SIZE;
+  const dotCount = Math.max(0, Math.round(length / DOT.pitch) - 1);
+  const dot = createBox({ width: DOT.size, height: DOT.size }, COLORS.brand, DOT.size / 2);
+  const dots = Array.from({ length: dotCount }, (_, index) => {
+    const centerY = BADGE_SIZE + (length * (index + 1)) / (dotCount + 1);
+    return offsetBlock(dot, (BADGE_SIZE - DOT.size) / 2, centerY - DOT.size / 2);
+  });
+  return overlayBlocks(...dots);
+}
+
+/** Lays out the numbered steps of a route. */
+export function layoutSteps(layers: PhotoLayer[], context: LayoutContext): Block {
+  const hasCaptions = layers.some((layer) => layer.direction || layer.instruction.trim());
+  // A single step has the height to spare for a wide photo of any landscape shape.
+  const maxSideAspectRatio = layers.length === 1 ? 1 : PANORAMA_ASPECT_RATIO;
+
+  const steps = layers.map((layer, index) => {
+    const { width, height } = getCropRect(layer);
+    const isWide = !hasCaptions || width / height > maxSideAspectRatio;
+    const content = isWide ? layoutWideStep(layer, context) : layoutSideBySideStep(layer, context);
+    const step = arrangeRow([layoutBadge(index + 1, context), content], COLUMN_GAP);
+    const isLast = index === layers.length - 1;
+    const connector = isLast ? EMPTY_BLOCK : layoutConnector(step.height + STEP_GAP);
+    return { ...overlayBlocks(step, connector), height: step.height };
+  });
+  return padBlock(arrangeColumn(steps, STEP_GAP), MARGIN, 0, 44);
+}

@@ -1,0 +1,104 @@
+import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+
+import { FULL_CROP } from '../domain/card';
+import type { Rect } from '../domain/geometry';
+import type { LanguageCode } from '../domain/language';
+import { drawAnnotations } from './annotations/drawAnnotations';
+import { drawImage } from './drawImage';
+import { createSurface } from './images';
+import type { BoxElement, Layout, LayoutElement, PhotoElement } from './layout/elements';
+import type { PhotoCache } from './photoCache';
+import type { Typography } from './typography';
+
+export interface DrawingResources {
+  photos: PhotoCache;
+  typography: Typography;
+  language: LanguageCode;
+  mapImage: SkImage | null;
+}
+
+function roundCorners(rect: Rect, radius: number) {
+  return { rect, rx: radius, ry: radius };
+}
+
+function drawBox(canvas: SkCanvas, { rect, color, radius }: BoxElement): void {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  canvas.drawRRect(roundCorners(rect, radius), paint);
+  paint.dispose();
+}
+
+function drawQrModules(canvas: SkCanvas, modules: number[][], rect: Rect): void {
+  const size = rect.width / modules.length;
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color('black'));
+  paint.setAntiAlias(false);
+  modules.forEach((row, rowIndex) =>
+    row.forEach((isDark, columnIndex) => {
+      if (!isDark) return;
+      const position = { x: rect.x + columnIndex * size, y: rect.y + rowIndex * size };
+      canvas.drawRect({ ...position, width: size, height: size }, paint);
+    }),
+  );
+  paint.dispose();
+}
+
+async function drawPhoto(
+  canvas: SkCanvas,
+  { layer, rect, radius }: PhotoElement,
+  { photos, typography, language }: DrawingResources,
+): Promise<void> {
+  const lease = await photos.acquirePhoto(layer.sourceUri);
+  try {
+    canvas.save();
+    canvas.clipRRect(roundCorners(rect, radius), ClipOp.Intersect, true);
+    drawImage(canvas, lease.image, layer.crop, rect);
+    drawAnnotations(canvas, layer, rect, { typography, language });
+    canvas.restore();
+  } finally {
+    lease.release();
+  }
+}
+
+async function drawElement(
+  canvas: SkCanvas,
+  element: LayoutElement,
+  resources: DrawingResources,
+): Promise<void> {
+  switch (element.type) {
+    case 'box':
+      return drawBox(canvas, element);
+    case 'photo':
+      return drawPhoto(canvas, element, resources);
+    case 'qrCode':
+      return drawQrModules(canvas, element.modules, element.rect);
+    case 'map':
+      if (resources.mapImage) drawImage(canvas, resources.mapImage, FULL_CROP, element.rect);
+      return;
+    case 'text': {
+      const { text, style, wrapWidth, rect } = element;
+      const paragraph = resources.typography.createParagraph(text, style, wrapWidth);
+      paragraph.paint(canvas, rect.x, rect.y);
+      paragraph.dispose();
+    }
+  }
+}
+
+/**
+ * Draws the elements of `layout` in order, holding one photo at a time. Rejects when any of them
+ * fails. The caller disposes the result.
+ */
+export async function rasterizeLayout(
+  layout: Layout,
+  resources: DrawingResources,
+): Promise<SkImage> {
+  const surface = createSurface(layout);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color(layout.backgroundColor));
+    for (const element of layout.elements) await drawElement(canvas, element, resources);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
