@@ -32,7 +32,7 @@ export function convertToLocalPoint(box: AnnotationBox, sourcePoint: Point): Poi
   return rotateVector(offset, -box.rotation);
 }
 
-export function convertToSourcePoint(box: AnnotationBox, localPoint: Point): Point {
+export function convertFromLocalPoint(box: AnnotationBox, localPoint: Point): Point {
   'worklet';
   const offset = rotateVector(localPoint, box.rotation);
   return { x: box.center.x + offset.x, y: box.center.y + offset.y };
@@ -46,6 +46,27 @@ export function getDistanceToBox(box: AnnotationBox, sourcePoint: Point): number
     Math.max(0, Math.abs(x) - box.width / 2),
     Math.max(0, Math.abs(y) - box.height / 2),
   );
+}
+
+/** Returns the smallest axis-aligned rectangle around the rotated `box`. */
+export function getBoxBounds(box: AnnotationBox): Rect {
+  const horizontalSide = rotateVector({ x: box.width, y: 0 }, box.rotation);
+  const verticalSide = rotateVector({ x: 0, y: box.height }, box.rotation);
+  const width = Math.abs(horizontalSide.x) + Math.abs(verticalSide.x);
+  const height = Math.abs(horizontalSide.y) + Math.abs(verticalSide.y);
+  return { x: box.center.x - width / 2, y: box.center.y - height / 2, width, height };
+}
+
+/** Ignores floating-point error. */
+export function areBoxesEqual(first: AnnotationBox, second: AnnotationBox): boolean {
+  const differences = [
+    first.center.x - second.center.x,
+    first.center.y - second.center.y,
+    first.width - second.width,
+    first.height - second.height,
+    first.rotation - second.rotation,
+  ];
+  return differences.every((difference) => Math.abs(difference) < 1e-6);
 }
 
 export function getAnnotationBox(annotation: Annotation, layer: LayerGeometry): AnnotationBox {

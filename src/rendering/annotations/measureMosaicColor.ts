@@ -9,6 +9,7 @@ import {
 
 import {
   getAnnotationBox,
+  getBoxBounds,
   getDistanceToBox,
   type AnnotationBox,
 } from '../../domain/annotations/annotationBox';
@@ -26,17 +27,14 @@ const NEUTRAL_COLOR = '#8C8782';
 
 /** Returns the axis-aligned bounds of `box` plus `margin`, cut to `limit`. */
 function getSampleRect(box: AnnotationBox, margin: number, limit: Rect): Rect {
-  const cosine = Math.abs(Math.cos((box.rotation * Math.PI) / 180));
-  const sine = Math.abs(Math.sin((box.rotation * Math.PI) / 180));
-  const halfWidth = (box.width * cosine + box.height * sine) / 2 + margin;
-  const halfHeight = (box.width * sine + box.height * cosine) / 2 + margin;
-  const x = Math.max(box.center.x - halfWidth, limit.x);
-  const y = Math.max(box.center.y - halfHeight, limit.y);
+  const bounds = getBoxBounds(box);
+  const x = Math.max(bounds.x - margin, limit.x);
+  const y = Math.max(bounds.y - margin, limit.y);
   return {
     x,
     y,
-    width: Math.min(box.center.x + halfWidth, limit.x + limit.width) - x,
-    height: Math.min(box.center.y + halfHeight, limit.y + limit.height) - y,
+    width: Math.min(bounds.x + bounds.width + margin, limit.x + limit.width) - x,
+    height: Math.min(bounds.y + bounds.height + margin, limit.y + limit.height) - y,
   };
 }
 

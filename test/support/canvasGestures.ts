@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { Point } from '../../src/domain/geometry';
+
+/**
+ * The size that both canvases get, in points. A 4:3 photo fills the editor canvas. On the crop
+ * canvas, `getCropView` gives its position. All points below are canvas points.
+ */
+export const CANVAS_SIZE = { width: 400, height: 300 };
+
+function fireLayout(testId: string) {
+  const layout = { x: 0, y: 0, ...CANVAS_SIZE };
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
+}
+
+/** Gesture handlers update, and `scheduleOnRN` calls back, asynchronously; both are awaited. */
+async function fireGesture(testId: string, events: object[]) {
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+}
+
+function fireContinuousGesture(testId: string, start: object, end: object) {
+  return fireGesture(testId, [
+    { state: State.BEGAN, ...start },
+    { state: State.ACTIVE, ...start },
+    { state: State.ACTIVE, ...end },
+    { state: State.END, ...end },
+  ]);
+}
+
+function fireDrag(testId: string, from: Point, to: Point) {
+  return fireContinuousGesture(
+    testId,
+    { ...from, translationX: 0, translationY: 0 },
+    { ...to, translationX: to.x - from.x, translationY: to.y - from.y },
+  );
+}
+
+export function layOutCanvas() {
+  fireLayout('editor-canvas');
+}
+
+export function tapCanvas(point: Point) {
+  return fireGesture('editor-tap', [point]);
+}
+
+export function doubleTapCanvas(point: Point) {
+  return fireGesture('editor-double-tap', [point]);
+}
+
+export function dragOnCanvas(from: Point, to: Point) {
+  return fireDrag('editor-drag', from, to);
+}
+
+/** Resizes the selection, or zooms the photo around `focalPoint` when there is none. */
+export function pinchCanvas(scale: number, focalPoint: Point = { x: 200, y: 150 }) {
+  const focus = { focalX: focalPoint.x, focalY: focalPoint.y };
+  return fireContinuousGesture('editor-pinch', { ...focus, scale: 1 }, { ...focus, scale });
+}
+
+export function rotateSelection(degrees: number) {
+  const rotation = (degrees * Math.PI) / 180;
+  return fireContinuousGesture('editor-rotation', { rotation: 0 }, { rotation });
+}
+
+export function layOutCropCanvas() {
+  fireLayout('crop-canvas');
+}
+
+export function dragCropFrame(from: Point, to: Point) {
+  return fireDrag('crop-drag', from, to);
+}
