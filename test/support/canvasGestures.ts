@@ -30,6 +30,14 @@ function fireContinuousGesture(testId: string, start: object, end: object) {
   ]);
 }
 
+function fireTap(testId: string, point: Point) {
+  const states = [State.BEGAN, State.ACTIVE, State.END];
+  return fireGesture(
+    testId,
+    states.map((state) => ({ state, ...point })),
+  );
+}
+
 function fireDrag(testId: string, from: Point, to: Point) {
   return fireContinuousGesture(
     testId,
@@ -43,11 +51,11 @@ export function layOutCanvas() {
 }
 
 export function tapCanvas(point: Point) {
-  return fireGesture('editor-tap', [point]);
+  return fireTap('editor-tap', point);
 }
 
 export function doubleTapCanvas(point: Point) {
-  return fireGesture('editor-double-tap', [point]);
+  return fireTap('editor-double-tap', point);
 }
 
 export function dragOnCanvas(from: Point, to: Point) {
