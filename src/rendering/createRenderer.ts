@@ -1,15 +1,16 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Card, PhotoLayer } from '../domain/card';
+import { FULL_CROP, type Card, type PhotoLayer } from '../domain/card';
 import type { Size } from '../domain/geometry';
 import type { LanguageCode } from '../domain/language';
 import type { FileStore } from '../services/fileStore';
 import type { CardLabels } from './cardLabels';
-import { convertToJpeg, decodeOpaqueImage } from './images';
+import { convertToJpeg, decodeImage } from './images';
 import { layoutCard } from './layout/layoutCard';
+import { fitMeetingPhoto } from './layout/layoutMeetingPhoto';
 import { layoutPhotoOnly } from './layout/layoutPhotoOnly';
 import { layoutThumbnail } from './layout/layoutThumbnail';
-import { createPhotoCache, type PhotoCache } from './photoCache';
+import { createPhotoCache, type PhotoLease } from './photoCache';
 import { rasterizeLayout } from './rasterizeLayout';
 import type { Typography } from './typography';
 
@@ -18,8 +19,10 @@ export interface ExportedImage extends Size {
   bytes: Uint8Array;
 }
 
-export interface Renderer extends PhotoCache {
+export interface Renderer {
   typography: Typography;
+  /** Decodes the photo at `path`. Exports and thumbnails use it while the lease is held. */
+  acquirePhoto(path: string): Promise<PhotoLease>;
   /** Rejects when any photo fails. An unreadable map image only removes the map panel. */
   renderExport(card: Card, labels: CardLabels): Promise<ExportedImage>;
   /** Returns a square JPEG of the annotated photo, `edgeLength` pixels wide. */
@@ -42,13 +45,25 @@ export function createRenderer({ files, typography }: RendererDependencies): Ren
     if (layout === 'photoOnly' || !place?.mapImageUri) return null;
     return files
       .readFile(place.mapImageUri)
-      .then(decodeOpaqueImage)
+      .then(decodeImage)
       .catch(() => null);
   }
 
   return {
     typography,
-    acquirePhoto: photos.acquirePhoto,
+
+    async acquirePhoto(path) {
+      const lease = await photos.acquirePhoto(path);
+      const photo = { width: lease.image.width(), height: lease.image.height(), crop: FULL_CROP };
+      try {
+        // Resizing is the slowest part of an export, and most cards show their photo uncropped.
+        lease.prepareCopy(fitMeetingPhoto(photo));
+      } catch (error) {
+        lease.release();
+        throw error;
+      }
+      return lease;
+    },
 
     async renderExport(card, labels) {
       const mapImage = await loadMapImage(card);

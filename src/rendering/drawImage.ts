@@ -1,5 +1,6 @@
 import {
-  BlendMode,
+  AlphaType,
+  ColorType,
   FilterMode,
   MipmapMode,
   Skia,
@@ -8,12 +9,22 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
-import type { Crop } from '../domain/card';
+import { FULL_CROP, type Crop } from '../domain/card';
 import { getCropRect } from '../domain/cropRect';
-import type { Rect } from '../domain/geometry';
+import type { Rect, Size } from '../domain/geometry';
+import { createSurface } from './images';
 
-/** Draws the `crop` of an opaque `image` into `destination`, without aliasing at any reduction. */
+const BYTES_PER_PIXEL = 4;
+
+export function isFullCrop({ w, h }: Crop): boolean {
+  return w === 1 && h === 1;
+}
+
+/** Draws the `crop` of `image` into `destination`, without aliasing at any reduction. */
 export function drawImage(canvas: SkCanvas, image: SkImage, crop: Crop, destination: Rect): void {
+  const hasSameSize = image.width() === destination.width && image.height() === destination.height;
+  if (hasSameSize && isFullCrop(crop)) return canvas.drawImage(image, destination.x, destination.y);
+
   const source = getCropRect({ crop, width: image.width(), height: image.height() });
   // A shader, because drawImageRectOptions ignores mipmaps. The nearest mipmap level is sharper
   // than a blend of two levels, and several times faster on the CPU.
@@ -25,7 +36,6 @@ export function drawImage(canvas: SkCanvas, image: SkImage, crop: Crop, destinat
   );
   const paint = Skia.Paint();
   paint.setShader(shader);
-  paint.setBlendMode(BlendMode.Src);
   paint.setAntiAlias(false);
 
   canvas.save();
@@ -37,4 +47,24 @@ export function drawImage(canvas: SkCanvas, image: SkImage, crop: Crop, destinat
 
   paint.dispose();
   shader.dispose();
+}
+
+/**
+ * Returns an opaque `image` at `size`. Unlike a snapshot, the result is declared opaque, so Skia
+ * draws it at that size by copying memory. The caller disposes it.
+ */
+export function resizeImage(image: SkImage, size: Size): SkImage {
+  const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  const surface = createSurface(size);
+  drawImage(surface.getCanvas(), image, FULL_CROP, { x: 0, y: 0, ...size });
+  const snapshot = surface.makeImageSnapshot();
+  const pixels = snapshot.readPixels(0, 0, { ...info, alphaType: AlphaType.Unpremul });
+  snapshot.dispose();
+  surface.dispose();
+
+  const data = pixels && Skia.Data.fromBytes(new Uint8Array(pixels.buffer));
+  const resizedImage = data && Skia.Image.MakeImage(info, data, size.width * BYTES_PER_PIXEL);
+  data?.dispose();
+  if (!resizedImage) throw new Error(`Cannot resize an image to ${size.width}×${size.height}.`);
+  return resizedImage;
 }

@@ -4,7 +4,7 @@ import { FULL_CROP } from '../domain/card';
 import type { Rect } from '../domain/geometry';
 import type { LanguageCode } from '../domain/language';
 import { drawAnnotations } from './annotations/drawAnnotations';
-import { drawImage } from './drawImage';
+import { drawImage, isFullCrop } from './drawImage';
 import { createSurface } from './images';
 import type { BoxElement, Layout, LayoutElement, PhotoElement } from './layout/elements';
 import type { PhotoCache } from './photoCache';
@@ -52,7 +52,8 @@ async function drawPhoto(
   try {
     canvas.save();
     canvas.clipRRect(roundCorners(rect, radius), ClipOp.Intersect, true);
-    drawImage(canvas, lease.image, layer.crop, rect);
+    const copy = isFullCrop(layer.crop) ? lease.findCopy(rect) : null;
+    drawImage(canvas, copy ?? lease.image, layer.crop, rect);
     drawAnnotations(canvas, layer, rect, { typography, language });
     canvas.restore();
   } finally {

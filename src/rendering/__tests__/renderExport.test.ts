@@ -201,6 +201,26 @@ describe('resources', () => {
     lease.release();
   });
 
+  test.each([
+    ['an uncropped', { x: 0, y: 0, w: 1, h: 1 }],
+    ['a cropped', { x: 0.5, y: 0.5, w: 0.5, h: 0.5 }],
+  ])('a lease does not change the export of %s photo', async (_, crop) => {
+    const gradient = paintImage(PHOTO_SHAPES.landscape, (x, y) => [x / 7, y / 5, (x * y) % 255]);
+    const card = buildCard({ title: 'Exit', layers: [buildLayer({ crop })] });
+    const { renderer, exportCard } = await setUpRenderer({
+      'photo.jpg': await gradient.jpeg().toBuffer(),
+    });
+    const expectedImage = await exportCard(card);
+    const listLiveObjects = trackSkiaObjects();
+    const lease = await renderer.acquirePhoto('photo.jpg');
+
+    const image = await exportCard(card);
+
+    lease.release();
+    expect(Buffer.compare(image.bytes, expectedImage.bytes)).toBe(0);
+    expect(listLiveObjects()).toEqual([]);
+  });
+
   test.each(['card', 'photoOnly'])('layout %s disposes every Skia object', async (layout) => {
     const annotations = ['arrow', 'circle', 'text', 'mosaic'].map((type) =>
       buildAnnotation({ type, text: type === 'text' ? 'Here' : null }),

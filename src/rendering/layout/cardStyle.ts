@@ -22,12 +22,12 @@ export const TEXT_STYLES = {
     maxHeight: 244,
   },
   chip: { font: 'semiBold', fontSize: 37, color: COLORS.accent, maxHeight: 60 },
-  landmark: {
+  heading: {
     font: 'semiBold',
-    fontSize: 42,
+    fontSize: 41,
     letterSpacing: -0.01,
     color: COLORS.textPrimary,
-    maxHeight: 170,
+    maxHeight: 200,
   },
   note: {
     font: 'regular',
@@ -45,9 +45,9 @@ export const TEXT_STYLES = {
     color: COLORS.textPrimary,
     maxHeight: 500,
   },
-  placeName: { font: 'semiBold', fontSize: 38, color: COLORS.textPrimary, maxHeight: 200 },
   placeDetail: { font: 'regular', fontSize: 29, color: COLORS.textSecondary, maxHeight: 230 },
-  link: { font: 'regular', fontSize: 29, color: COLORS.accent, maxHeight: 80 },
+  // One line, so that a minus sign is never mistaken for a hyphen.
+  link: { font: 'regular', fontSize: 29, color: COLORS.accent, maxHeight: 40 },
   scanHint: {
     font: 'semiBold',
     fontSize: 23,

@@ -1,4 +1,4 @@
-import type { PhotoLayer } from '../../domain/card';
+import type { LayerGeometry } from '../../domain/annotations/annotationBox';
 import { getCropRect } from '../../domain/cropRect';
 import { getFitScale, type Size } from '../../domain/geometry';
 
@@ -8,7 +8,7 @@ export const MIN_PHOTO_EDGE = 640;
 const MAX_PHOTO_SCALE = 4;
 
 /** Returns the whole-pixel size at which the cropped photo of `layer` is shown inside `bounds`. */
-export function fitPhoto(layer: PhotoLayer, bounds: Size): Size {
+export function fitPhoto(layer: LayerGeometry, bounds: Size): Size {
   const source = getCropRect(layer);
   const longEdge = Math.max(source.width, source.height);
   const maxScale = Math.max(MAX_PHOTO_SCALE, MIN_PHOTO_EDGE / longEdge);

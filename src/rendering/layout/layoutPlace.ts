@@ -15,7 +15,7 @@ import {
   padBlock,
   type Block,
 } from './elements';
-import { layoutText, type LayoutContext } from './layoutText';
+import { layoutIconHeading, layoutText, type LayoutContext } from './layoutText';
 
 /** The space beside a map image that is drawn at its own size. */
 export const QR_PANEL_SIZE = {
@@ -23,6 +23,8 @@ export const QR_PANEL_SIZE = {
   height: MAP_IMAGE_SIZE.height,
 };
 const MAX_QR_WIDTH_BESIDE_TEXT = 500;
+const HINT_MARGIN = 16;
+const HINT_BOTTOM_PADDING = 30;
 
 export function layoutDivider(): Block {
   return createBox({ width: CARD_WIDTH, height: 2 }, COLORS.border);
@@ -39,28 +41,30 @@ function layoutPlaceText(place: Place, width: number, context: LayoutContext): B
   const [heading = coordinates, ...details] = [place.name, place.address, coordinates].filter(
     (text) => text.trim() !== '',
   );
-  return arrangeColumn(
-    [
-      layoutText(heading, TEXT_STYLES.placeName, width, context),
-      ...details.map((text) => layoutText(text, TEXT_STYLES.placeDetail, width, context)),
-      layoutText(buildPrintedMapsLink(place), TEXT_STYLES.link, width, context),
-    ],
-    6,
-  );
+  const lines = [
+    ...details.map((text) => layoutText(text, TEXT_STYLES.placeDetail, width, context)),
+    layoutText(buildPrintedMapsLink(place), TEXT_STYLES.link, width, context),
+  ];
+  const title = layoutIconHeading('location', heading, width, context);
+  return arrangeColumn([title, arrangeColumn(lines, 6)], 12);
 }
 
 /** Centres the code and its hint on a white panel of `width`. */
 function layoutQrPanel(qrCode: Block, width: number, context: LayoutContext): Block {
-  const hint = layoutText(context.labels.scanHint, TEXT_STYLES.scanHint, width - 32, context);
+  const hintWidth = width - 2 * HINT_MARGIN;
+  const hint = layoutText(context.labels.scanHint, TEXT_STYLES.scanHint, hintWidth, context);
   const content = arrangeColumn([
     offsetBlock(qrCode, (width - qrCode.width) / 2, 0),
-    padBlock(hint, 16, 0),
+    padBlock(hint, HINT_MARGIN, 0),
   ]);
   const height =
     qrCode.width <= QR_PANEL_SIZE.width
       ? QR_PANEL_SIZE.height
-      : content.height + Math.min(32, qrCode.height / 12);
-  return centerBlock(content, createBox({ width, height: Math.round(height) }, COLORS.surface));
+      : content.height + HINT_BOTTOM_PADDING;
+  // The quiet zone is blank above the code, so the content is raised to look centred.
+  const paddedHeight = Math.min(height, content.height + HINT_BOTTOM_PADDING);
+  const panel = createBox({ width, height }, COLORS.surface);
+  return centerBlock({ ...content, height: paddedHeight }, panel);
 }
 
 function layoutTextBesideQrCode(place: Place, qrCode: Block, context: LayoutContext): Block {
@@ -68,7 +72,7 @@ function layoutTextBesideQrCode(place: Place, qrCode: Block, context: LayoutCont
   const panelX = CARD_WIDTH - panel.width - 24;
   const text = layoutPlaceText(place, panelX - CARD_MARGIN - 8, context);
   const paddedText = { ...padBlock(text, CARD_MARGIN, 36), width: panelX };
-  const row = arrangeRow([paddedText, padBlock(panel, 0, 8)], 0, 'center');
+  const row = arrangeRow([paddedText, padBlock(panel, 0, 4)], 0, 'center');
   return overlayBlocks(createBox({ width: CARD_WIDTH, height: row.height }, COLORS.surface), row);
 }
 

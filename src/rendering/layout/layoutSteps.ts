@@ -1,7 +1,7 @@
 import type { Direction, PhotoLayer } from '../../domain/card';
 import { getCropRect } from '../../domain/cropRect';
 import { DIRECTION_ICONS } from '../../theme/icons';
-import { CARD_WIDTH, COLORS, PHOTO_RADIUS, TEXT_STYLES } from './cardStyle';
+import { CARD_MARGIN, CARD_WIDTH, COLORS, PHOTO_RADIUS, TEXT_STYLES } from './cardStyle';
 import {
   arrangeColumn,
   arrangeRow,
@@ -17,17 +17,18 @@ import {
 import { fitPhoto } from './fitPhoto';
 import { layoutIcon, layoutText, type LayoutContext } from './layoutText';
 
-const MARGIN = 40;
-const BADGE_SIZE = 68;
-const COLUMN_GAP = 24;
+/** Narrower than `CARD_MARGIN`, because captions are ragged on the right and short of width. */
+const RIGHT_MARGIN = 36;
+const BADGE_SIZE = 72;
+const COLUMN_GAP = 22;
 const STEP_GAP = 32;
-const STEP_WIDTH = CARD_WIDTH - 2 * MARGIN - BADGE_SIZE - COLUMN_GAP;
+const STEP_WIDTH = CARD_WIDTH - CARD_MARGIN - RIGHT_MARGIN - BADGE_SIZE - COLUMN_GAP;
 const MAX_PHOTO_HEIGHT = 600;
 const SIDE_PHOTO_BOUNDS = { width: 560, height: MAX_PHOTO_HEIGHT };
 const WIDE_PHOTO_BOUNDS = { width: STEP_WIDTH, height: MAX_PHOTO_HEIGHT };
 /** Above this width-to-height ratio, a photo would be too small beside its caption. */
 const PANORAMA_ASPECT_RATIO = 1.9;
-const DIRECTION_TILE = { size: 80, radius: 22, iconSize: 50, gap: 16 };
+const DIRECTION_TILE = { size: 72, radius: 20, iconSize: 48, gap: 14 };
 const DOT = { size: 6, pitch: 16 };
 
 function layoutDirection(direction: Direction, width: number, context: LayoutContext): Block {
@@ -98,5 +99,5 @@ export function layoutSteps(layers: PhotoLayer[], context: LayoutContext): Block
     const connector = isLast ? EMPTY_BLOCK : layoutConnector(step.height + STEP_GAP);
     return { ...overlayBlocks(step, connector), height: step.height };
   });
-  return padBlock(arrangeColumn(steps, STEP_GAP), MARGIN, 0, 44);
+  return padBlock(arrangeColumn(steps, STEP_GAP), CARD_MARGIN, 0, 44);
 }

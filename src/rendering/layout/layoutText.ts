@@ -4,7 +4,15 @@ import { clamp } from '../../domain/geometry';
 import type { IconName } from '../../theme/icons';
 import type { CardLabels } from '../cardLabels';
 import type { ParagraphStyle, Typography } from '../typography';
-import { createBlock, EMPTY_BLOCK, type Block } from './elements';
+import { COLORS, TEXT_STYLES } from './cardStyle';
+import {
+  arrangeRow,
+  createBlock,
+  EMPTY_BLOCK,
+  isEmptyBlock,
+  offsetBlock,
+  type Block,
+} from './elements';
 
 export interface LayoutContext {
   typography: Typography;
@@ -19,6 +27,7 @@ interface TextStyle extends Omit<ParagraphStyle, 'language'> {
 const MIN_WORD_SCALE = 0.75;
 const FONT_SCALE_STEP = 0.94;
 const UNBOUNDED_WIDTH = 100_000;
+const HEADING_ICON = { size: 44, gap: 14, top: 4 };
 
 /** Returns the font scale, at most 1, at which the longest word of `text` fits `wrapWidth`. */
 function getWordScale(
@@ -27,8 +36,9 @@ function getWordScale(
   style: ParagraphStyle,
   wrapWidth: number,
 ): number {
-  // Skia reports the width of a word only when it did not have to break it.
-  const paragraph = typography.createParagraph(text, style, UNBOUNDED_WIDTH);
+  // Skia reports the width of a word only when it did not have to break it. Without the line
+  // break, it would count a CJK sentence, which has no spaces, as one word.
+  const paragraph = typography.createParagraph(`${text}\n`, style, UNBOUNDED_WIDTH);
   const scale = (wrapWidth - 1) / paragraph.getMinIntrinsicWidth();
   paragraph.dispose();
   return scale < MIN_WORD_SCALE ? 1 : Math.min(1, scale);
@@ -77,4 +87,16 @@ export function layoutIcon(name: IconName, size: number, color: string): Block {
     style: { font: 'icons', fontSize: size, lineHeight: 1, color, language: 'en' },
     wrapWidth: 2 * size,
   });
+}
+
+export function layoutIconHeading(
+  icon: IconName,
+  text: string,
+  width: number,
+  context: LayoutContext,
+): Block {
+  const { size, gap, top } = HEADING_ICON;
+  const heading = layoutText(text, TEXT_STYLES.heading, width - size - gap, context);
+  if (isEmptyBlock(heading)) return heading;
+  return arrangeRow([offsetBlock(layoutIcon(icon, size, COLORS.brand), 0, top), heading], gap);
 }
