@@ -14,6 +14,9 @@ import { layoutIcon, layoutText, type LayoutContext } from './layoutText';
 const CHIP = { height: 76, padding: 28, iconSize: 40, iconGap: 12, gap: 16 };
 const CHIP_TEXT_WIDTH = CONTENT_WIDTH - 2 * CHIP.padding - CHIP.iconSize - CHIP.iconGap;
 
+/** The smallest font size at which a title is kept on one line. */
+const MIN_SINGLE_LINE_TITLE_SIZE = 56;
+
 interface ChipStyle {
   icon: IconName;
   color: string;
@@ -45,6 +48,16 @@ function layoutChip(text: string | null, style: ChipStyle, context: LayoutContex
   return centerBlock(content, createBox(size, backgroundColor, CHIP.height / 2));
 }
 
+/** Sets a title slightly smaller where that avoids a second line of only a word or two. */
+function layoutTitle(title: string, context: LayoutContext): Block {
+  const style = TEXT_STYLES.title;
+  const singleLineHeight = 1.5 * style.fontSize;
+  const smallStyle = { ...style, fontSize: MIN_SINGLE_LINE_TITLE_SIZE };
+  const smallTitle = layoutText(title, smallStyle, CONTENT_WIDTH, context);
+  const maxHeight = smallTitle.height <= singleLineHeight ? singleLineHeight : style.maxHeight;
+  return layoutText(title, { ...style, maxHeight }, CONTENT_WIDTH, context);
+}
+
 /** Lays out the title above the date and time chips. */
 export function layoutHeader(title: string, context: LayoutContext): Block {
   const { date, time } = context.labels;
@@ -52,7 +65,7 @@ export function layoutHeader(title: string, context: LayoutContext): Block {
   const chipRow = arrangeRow(chips, CHIP.gap);
   const content = arrangeColumn(
     [
-      layoutText(title, TEXT_STYLES.title, CONTENT_WIDTH, context),
+      layoutTitle(title, context),
       chipRow.width <= CONTENT_WIDTH ? chipRow : arrangeColumn(chips, CHIP.gap),
     ],
     22,

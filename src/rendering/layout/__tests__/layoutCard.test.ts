@@ -193,3 +193,10 @@ test('a Chinese instruction wraps at the size of an English one', () => {
   const [chinese, english] = texts.filter(({ text }) => instructions.includes(text));
   expect(chinese.style.fontSize).toBe(english.style.fontSize);
 });
+
+test('a title that is slightly too wide stays on one line', () => {
+  const layout = computeLayout(buildCard({ title: 'Estación de Atocha, acceso B' }));
+
+  const [{ rect, style }] = findElements(layout, 'text');
+  expect(rect.height).toBeLessThan(2 * style.fontSize);
+});
