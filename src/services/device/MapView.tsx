@@ -11,7 +11,7 @@ import {
 import { ErrorBoundary } from 'react-error-boundary';
 
 import type { MapViewProps } from '../places';
-import type { MapboxMapHandle } from './MapboxMap';
+import type * as MapboxMapModule from './MapboxMap';
 
 function UnavailableMap({ onUnavailable }: Pick<MapViewProps, 'onUnavailable'>) {
   const reportUnavailable = useEffectEvent(onUnavailable);
@@ -22,13 +22,14 @@ function UnavailableMap({ onUnavailable }: Pick<MapViewProps, 'onUnavailable'>) 
 /** Returns a map view that first evaluates and configures the Mapbox SDK when it is mounted. */
 export function createMapView(accessToken: string): ComponentType<MapViewProps> {
   const LazyMapboxMap = lazy(async () => {
-    const { configureMapbox, MapboxMap } = await import('./MapboxMap');
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import().
+    const { configureMapbox, MapboxMap }: typeof MapboxMapModule = require('./MapboxMap');
     await configureMapbox(accessToken);
     return { default: MapboxMap };
   });
 
   return function MapView({ ref, initialCenter, ...mapProps }: MapViewProps) {
-    const mapRef = useRef<MapboxMapHandle>(null);
+    const mapRef = useRef<MapboxMapModule.MapboxMapHandle>(null);
     // Substitutes for the map's centre while the map is loading or unavailable.
     const [requestedCenter, setRequestedCenter] = useState(initialCenter);
 
