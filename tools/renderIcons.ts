@@ -1,6 +1,7 @@
 // Renders the PNG files of assets/icons from mark.svg. Usage: npx tsx tools/renderIcons.ts
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import sharp from 'sharp';
 
 import { LIGHT_PALETTE } from '../src/theme/palette';
