@@ -1,3 +1,5 @@
+import { getDistance } from 'geolib';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -23,4 +25,9 @@ export function normalizeCoordinates({ lat, lon }: Coordinates): Coordinates {
 /** Formats with decimal points in every locale, so that any maps app accepts the text. */
 export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(DECIMAL_COUNT)}, ${lon.toFixed(DECIMAL_COUNT)}`;
+}
+
+/** Returns the great-circle distance in metres. */
+export function measureDistance(from: Coordinates, to: Coordinates): number {
+  return getDistance({ lat: from.lat, lon: from.lon }, { lat: to.lat, lon: to.lon });
 }

@@ -1,5 +1,6 @@
-import { containsPoint } from './annotations/annotationBox';
-import type { PhotoLayer } from './card';
+import { containsPoint, getAnnotationFields, getRectCenter } from './annotations/annotationBox';
+import type { Annotation, PhotoLayer } from './card';
+import { addAnnotations } from './cardEdits';
 import { getCropRect } from './cropRect';
 import { clamp, type Rect } from './geometry';
 
@@ -9,7 +10,7 @@ const FACE_PADDING = { side: 0.3, top: 0.5, bottom: 0.3 };
 /** The fractions of a face box, along each axis, at which coverage is tested. */
 const SAMPLE_FRACTIONS = [0.05, 0.35, 0.65, 0.95];
 
-export function padFace({ x, y, width, height }: Rect): Rect {
+function padFace({ x, y, width, height }: Rect): Rect {
   return {
     x: x - width * FACE_PADDING.side,
     y: y - height * FACE_PADDING.top,
@@ -18,7 +19,8 @@ export function padFace({ x, y, width, height }: Rect): Rect {
   };
 }
 
-function isFaceVisible(face: Rect, layer: PhotoLayer): boolean {
+/** True when part of `face`, in source pixels, is inside the crop and under no mosaic. */
+export function isFaceVisible(face: Rect, layer: PhotoLayer): boolean {
   const crop = getCropRect(layer);
   const mosaics = layer.annotations.filter(({ type }) => type === 'mosaic');
   return SAMPLE_FRACTIONS.flatMap((xFraction) =>
@@ -32,7 +34,24 @@ function isFaceVisible(face: Rect, layer: PhotoLayer): boolean {
     .some((point) => !mosaics.some((mosaic) => containsPoint(mosaic, layer, point)));
 }
 
-/** Returns the `faces`, in source pixels, that are inside the crop and not covered by mosaics. */
-export function findVisibleFaces(faces: Rect[], layer: PhotoLayer): Rect[] {
-  return faces.filter((face) => isFaceVisible(face, layer));
+/** A detected face, in source pixels, with the id and colour of the mosaic for it. */
+export interface FaceCover {
+  id: string;
+  face: Rect;
+  color: string;
+}
+
+export function createFaceMosaic({ id, face, color }: FaceCover, layer: PhotoLayer): Annotation {
+  const rect = padFace(face);
+  const box = { width: rect.width, height: rect.height, center: getRectCenter(rect), rotation: 0 };
+  const fields = getAnnotationFields(box, layer);
+  return { id, type: 'mosaic', ...fields, color, text: null, strokeWidth: 0, source: 'faceDetect' };
+}
+
+/** Adds a mosaic for each face that is still visible. */
+export function coverFaces(layer: PhotoLayer, covers: FaceCover[]): PhotoLayer {
+  const mosaics = covers
+    .filter(({ face }) => isFaceVisible(face, layer))
+    .map((cover) => createFaceMosaic(cover, layer));
+  return addAnnotations(layer, mosaics);
 }

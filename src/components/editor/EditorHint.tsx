@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { IconName } from '../../theme/icons';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/themedStyles';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { TextButton } from '../ui/TextButton';
+
+interface EditorHintProps {
+  icon: IconName;
+  message: string;
+  onDismiss(): void;
+}
+
+/** A one-time tip above the photo, which blocks nothing. */
+export function EditorHint({ icon, message, onDismiss }: EditorHintProps) {
+  const { t } = useTranslation();
+  useAnnouncement(message);
+  return (
+    <View style={[styles.hint, { backgroundColor: usePalette().surfaceInverse }]}>
+      <Icon name={icon} size={20} color="accentInverse" />
+      <AppText variant="caption" color="textInverse" style={styles.message}>
+        {message}
+      </AppText>
+      <TextButton label={t('common.gotIt')} color="accentInverse" onPress={onDismiss} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    margin: SPACING.md,
+    marginBottom: 0,
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADIUS.row,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { DIRECTIONS, type Direction } from '../../domain/card';
+import { useSheetAction } from '../../hooks/useSheetAction';
+import { DIRECTION_ICONS } from '../../theme/icons';
+import { Group } from '../ui/Group';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { SheetCancelButton, SheetHeader } from '../ui/SheetParts';
+
+interface DirectionSheetProps {
+  selectedDirection: Direction | null;
+  onSelect(direction: Direction): void;
+}
+
+export function DirectionSheet({ selectedDirection, onSelect }: DirectionSheetProps) {
+  const { t } = useTranslation();
+  const closeThen = useSheetAction();
+  return (
+    <>
+      <SheetHeader title={t('route.direction')} />
+      <Group>
+        {DIRECTIONS.map((direction) => (
+          <Row
+            key={direction}
+            leading={<Icon name={DIRECTION_ICONS[direction]} color="accent" />}
+            title={t(`directions.${direction}`)}
+            isSelected={direction === selectedDirection}
+            onPress={closeThen(() => onSelect(direction))}
+          />
+        ))}
+      </Group>
+      <SheetCancelButton />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { AppText } from './AppText';
+
+export const APP_NAME = 'Meetmark';
+
+interface PageHeadingProps {
+  caption: string;
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function PageHeading({ caption, title, leading, trailing }: PageHeadingProps) {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="secondary" color="textSecondary">
+          {caption}
+        </AppText>
+        <AppText role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+export function SectionHeading({ title, trailing }: { title: string; trailing?: ReactNode }) {
+  return (
+    <View style={[styles.row, styles.section]}>
+      <AppText role="heading" variant="heading" style={styles.text}>
+        {title}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  section: { minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACING.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { usePalette } from '../../theme/themedStyles';
+
+const PULSE_DURATION_MS = 700;
+
+/** A pulsing block in the shape of content that is loading. */
+export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
+  const backgroundColor = usePalette().surfaceMuted;
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={[{ backgroundColor, borderRadius: 6 }, style, pulseStyle]} />;
+}

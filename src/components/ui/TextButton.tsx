@@ -1,0 +1,28 @@
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import type { ColorName } from '../../theme/palette';
+import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
+import { Touchable } from './Touchable';
+
+export function TextButton({
+  label,
+  onPress,
+  color = 'accent',
+}: ButtonAction & { color?: ColorName }) {
+  return (
+    <Touchable
+      onPress={onPress}
+      style={{
+        minHeight: MIN_TOUCH_SIZE,
+        minWidth: MIN_TOUCH_SIZE,
+        maxWidth: '50%',
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+      }}
+    >
+      <AppText variant="secondaryStrong" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

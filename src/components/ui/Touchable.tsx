@@ -1,0 +1,47 @@
+import { useRef } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DISABLED_OPACITY } from '../../theme/metrics';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const PRESSED_OPACITY = 0.65;
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'disabled'> {
+  onPress?(): void;
+  isDisabled?: boolean;
+  /** Accepts quick repeated taps, as Undo does. Any other control acts once on a double tap. */
+  isRepeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control. */
+export function Touchable({
+  onPress,
+  isDisabled = false,
+  isRepeatable = false,
+  style,
+  ...pressableProps
+}: TouchableProps) {
+  const lastPressTimeRef = useRef(-Infinity);
+
+  function handlePress() {
+    const now = performance.now();
+    if (!isRepeatable && now - lastPressTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPressTimeRef.current = now;
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: PRESSED_OPACITY },
+        isDisabled && { opacity: DISABLED_OPACITY },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useRuntime } from '../contexts/RuntimeContext';
+import type { PhotoTarget } from '../domain/settings';
+import type { ViewfinderHandle, ViewfinderProps } from '../services/photos';
+import { useAction } from './useAction';
+import { useIsMounted } from './useIsMounted';
+import { usePhotoImport } from './usePhotoImport';
+
+type FlashMode = ViewfinderProps['flashMode'];
+
+const NEXT_FLASH_MODE: Record<FlashMode, FlashMode> = { off: 'auto', auto: 'on', on: 'off' };
+
+export function useCameraCapture(target: PhotoTarget) {
+  const { incomingFiles } = useRuntime().services;
+  const { importUris } = usePhotoImport();
+  const isMounted = useIsMounted();
+  const viewfinderRef = useRef<ViewfinderHandle>(null);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [flashMode, setFlashMode] = useState<FlashMode>('off');
+  const [capturedUri, setCapturedUri] = useState<string | null>(null);
+
+  // A retaken or abandoned photo must not stay in the cache directory.
+  useEffect(() => {
+    if (capturedUri) return () => void incomingFiles.discardFile(capturedUri);
+  }, [capturedUri, incomingFiles]);
+
+  const takePhoto = useAction(async () => {
+    const uri = await viewfinderRef.current?.takePhoto();
+    if (!uri) return;
+    if (isMounted()) setCapturedUri(uri);
+    else await incomingFiles.discardFile(uri);
+  });
+
+  const acceptPhoto = useAction(async () => {
+    await importUris(target, capturedUri ? [capturedUri] : []);
+    setCapturedUri(null);
+  });
+
+  const viewfinderProps: ViewfinderProps = {
+    ref: viewfinderRef,
+    flashMode,
+    onReady: () => setStatus('ready'),
+    onError: () => setStatus('failed'),
+  };
+
+  return {
+    status,
+    capturedUri,
+    viewfinderProps,
+    cycleFlashMode: () => setFlashMode(NEXT_FLASH_MODE[flashMode]),
+    takePhoto,
+    retakePhoto: () => setCapturedUri(null),
+    acceptPhoto: acceptPhoto.run,
+  };
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '../contexts/RuntimeContext';
+import { MAX_STEP_COUNT } from '../domain/card';
+import type { PhotoTarget } from '../domain/settings';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useErrorToast } from './useErrorToast';
+
+export function getPhotoLimit(target: PhotoTarget): number {
+  if (target.type === 'newSteps') return target.limit;
+  return target.type === 'newCard' && target.kind === 'route' ? MAX_STEP_COUNT : 1;
+}
+
+/** Imports incoming photos behind a progress overlay, then shows the card that received them. */
+export function usePhotoImport() {
+  const { t } = useTranslation();
+  const { importPhotos, overlays, services, settings } = useRuntime();
+  const { showCardEditor } = useAppNavigation();
+  const showError = useErrorToast();
+
+  async function importUris(target: PhotoTarget, uris: string[]) {
+    if (uris.length === 0) return;
+    const { card, errors } = await overlays.runWithProgress(t('photoSource.importing'), () =>
+      importPhotos(target, uris),
+    );
+    if (card) showCardEditor(card.kind);
+    if (errors.length > 0) showError(errors[0]);
+  }
+
+  /** The target only serves recovery, so a failure to store it does not stop the picker. */
+  const storePendingTarget = (pendingPhotoTarget: PhotoTarget | null) =>
+    settings.updateSettings({ pendingPhotoTarget }).catch(() => undefined);
+
+  async function importFromLibrary(target: PhotoTarget) {
+    await storePendingTarget(target);
+    const uris = await services.photoLibrary
+      .pickPhotos(getPhotoLimit(target))
+      .finally(() => storePendingTarget(null));
+    await importUris(target, uris);
+  }
+
+  /** Finishes a pick during which Android ended the process. */
+  async function importPendingPhotos() {
+    const target = settings.store.getState().pendingPhotoTarget;
+    if (!target) return;
+    await storePendingTarget(null);
+    await importUris(target, await services.photoLibrary.getPendingPhotos());
+  }
+
+  return { importUris, importFromLibrary, importPendingPhotos };
+}

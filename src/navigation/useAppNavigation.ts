@@ -1,0 +1,35 @@
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationProp,
+  type NavigationState,
+  type TabNavigationState,
+} from '@react-navigation/native';
+
+import type { CardKind } from '../domain/card';
+import { isTabName, type RouteName, type RouteParameters } from './routes';
+
+/** Returns an action that shows `name` with only the visited tabs behind it in the back history. */
+function resetToRoute(navigationState: NavigationState, name: RouteName) {
+  const state = navigationState as TabNavigationState<RouteParameters>;
+  const tabKeys = state.routes.filter((route) => isTabName(route.name)).map(({ key }) => key);
+  const index = state.routes.findIndex((route) => route.name === name);
+  const history = [
+    ...state.history.filter(({ key }) => tabKeys.includes(key)),
+    { type: 'route', key: state.routes[index]?.key },
+  ];
+  return CommonActions.reset({ ...state, index, history });
+}
+
+export function useAppNavigation() {
+  const navigation = useNavigation<NavigationProp<RouteParameters>>();
+  return {
+    navigate: navigation.navigate,
+    goBack: () => navigation.goBack(),
+    /** Unlike `navigate`, drops the camera, Place search and Pin adjust from the back history. */
+    showCardEditor: (kind: CardKind) =>
+      navigation.dispatch((state) =>
+        resetToRoute(state, kind === 'route' ? 'RouteEditor' : 'Editor'),
+      ),
+  };
+}
