@@ -1,9 +1,27 @@
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
+
+/** Makes Escape act as Android's back button: the latest handler that returns true wins. */
+function mapEscapeToBackButton() {
+  let handlers: (() => unknown)[] = [];
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => unknown) {
+      handlers = [handler, ...handlers];
+      return { remove: () => (handlers = handlers.filter((other) => other !== handler)) };
+    },
+  });
+  document.addEventListener(
+    'keyup',
+    ({ key }) => key === 'Escape' && handlers.some((handler) => handler()),
+    true,
+  );
+}
 
 /** Supplies what a phone has and a browser lacks. */
 export async function prepareBrowser(): Promise<void> {
+  mapEscapeToBackButton();
+
   // The sheet library calls this on blur, and react-native-web has only its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
