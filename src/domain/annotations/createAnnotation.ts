@@ -18,8 +18,6 @@ export interface AnnotationOptions {
   layer: PhotoLayer;
   /** The part of the photo that is on screen, in source pixels. */
   visibleRect: Rect;
-  /** A label's width divided by its height; estimated from `text` when omitted. */
-  textAspectRatio?: number;
 }
 
 // Fractions of the base length of `visibleRect`.
@@ -43,8 +41,7 @@ function getDefaultSize(options: AnnotationOptions, strokeWidth: number): Size {
     case 'mosaic':
       return { width: MOSAIC_SIDE * baseLength, height: MOSAIC_SIDE * baseLength };
     case 'text': {
-      const { width, height } = estimateLabelSize(options.text ?? '');
-      const size = { width: height * (options.textAspectRatio ?? width / height), height };
+      const size = estimateLabelSize(options.text ?? '');
       const fontSize = Math.min(
         FONT_SIZE * baseLength,
         getFitScale(size, options.visibleRect) * MAX_VISIBLE_FRACTION,
