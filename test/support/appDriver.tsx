@@ -1,0 +1,130 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { App } from '../../src/App';
+import { layOutCanvas } from './canvasGestures';
+import { createTestPhone, readSample, type TestPhone } from './testPhone';
+
+/** Lets pending promises, frames and query notifications reach the screen. */
+export function flushUpdates() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+}
+
+export async function launchApp(phone = createTestPhone()) {
+  render(<App services={phone.services} />);
+  await screen.findAllByRole('tab');
+  await flushUpdates();
+  return phone;
+}
+
+export async function relaunchApp(phone: TestPhone) {
+  await flushUpdates();
+  screen.unmount();
+  return launchApp(phone);
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+  await flushUpdates();
+}
+
+export async function typeText(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+  await flushUpdates();
+}
+
+export async function performAccessibilityAction(name: string | RegExp, actionName: string) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
+  await flushUpdates();
+}
+
+/** Answers the open photo source sheet with `files` from the library. */
+export async function pickFromLibrary(phone: TestPhone, files: Uint8Array[]) {
+  await press(/^Library/);
+  await act(async () => phone.device.store.getState().picker?.finish(files));
+  await flushUpdates();
+}
+
+export async function waitForEditor() {
+  await screen.findByTestId('editor-canvas');
+  layOutCanvas();
+}
+
+/** Goes from Home to the Editor of a new meeting card. */
+export async function addMeetingCard(phone: TestPhone, photo = readSample('station-gate')) {
+  await press('New meeting card');
+  await pickFromLibrary(phone, [photo]);
+  await waitForEditor();
+}
+
+export async function startMeetingCard(photo?: Uint8Array, phone = createTestPhone()) {
+  await launchApp(phone);
+  await addMeetingCard(phone, photo);
+  return phone;
+}
+
+export async function startRouteCard(photos: Uint8Array[], phone = createTestPhone()) {
+  await launchApp(phone);
+  await press('New route card');
+  await pickFromLibrary(phone, photos);
+  await screen.findByRole('button', { name: /Add step/ });
+  return phone;
+}
+
+export async function setTitle(title: string) {
+  await press(/^Edit card details/);
+  await typeText('Title', title);
+  await press('Done');
+}
+
+/** Goes from the Editor to Pin adjust for the fixed record "Central Station". */
+export async function chooseCentralStation() {
+  await press('Map');
+  await typeText('Station, airport, landmark or town', 'Central Station');
+  await press(/^Central Station/);
+}
+
+export async function openPreview() {
+  await press('Preview');
+  await screen.findByLabelText('The image you will share');
+}
+
+/** Taps Share and returns the bytes that the share sheet received. */
+export async function shareCard(phone: TestPhone) {
+  const { store } = phone.device;
+  const previousCount = store.getState().sharedPaths.length;
+  await press('Share');
+  await waitFor(() => expect(store.getState().sharedPaths).toHaveLength(previousCount + 1));
+  await flushUpdates();
+  return phone.services.files.readFile(store.getState().sharedPaths[previousCount]);
+}
+
+/** Returns the only stored card. */
+export async function readStoredCard(phone: TestPhone) {
+  await flushUpdates();
+  const cards = await phone.readStoredCards();
+  expect(cards).toHaveLength(1);
+  return cards[0];
+}
+
+export async function setCondition(
+  phone: TestPhone,
+  ...condition: Parameters<TestPhone['device']['setCondition']>
+) {
+  await act(async () => phone.device.setCondition(...condition));
+  await flushUpdates();
+}
+
+export async function changeAppState(status: 'active' | 'background') {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls
+    .filter(
+      ([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0,
+    )
+    .map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener(status)));
+  await flushUpdates();
+}
