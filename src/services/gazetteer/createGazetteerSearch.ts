@@ -3,28 +3,12 @@ import type { SqlDatabase } from '../sqlDatabase';
 import { createPlaceResult } from './createPlaceResult';
 import { normalizeText } from './normalizeText';
 import { parseQuery } from './parseQuery';
-import { rankCandidates, type RankedCandidate } from './rankCandidates';
+import { rankCandidates } from './rankCandidates';
+import { selectBestCandidates } from './selectBestCandidates';
 import { selectCandidates, selectHanVariants } from './selectCandidates';
 
 /** In UTF-16 code units. Longer text is not a name or an address, and has no results. */
 const MAX_QUERY_LENGTH = 200;
-const MAX_RESULT_COUNT = 10;
-/** A record that scores this much less than the best one is omitted. */
-const MAX_SCORE_GAP = 85;
-
-function selectBest(rankedCandidates: RankedCandidate[]): RankedCandidate[] {
-  const sorted = [...rankedCandidates].sort(
-    (first, second) => second.score - first.score || first.candidate.id - second.candidate.id,
-  );
-  const minScore = (sorted[0]?.score ?? 0) - MAX_SCORE_GAP;
-  return sorted
-    .filter(({ score }) => score >= minScore)
-    .filter(
-      ({ candidate }, index) =>
-        sorted.findIndex((other) => other.candidate.id === candidate.id) === index,
-    )
-    .slice(0, MAX_RESULT_COUNT);
-}
 
 /** Calls `openDatabase` on the first search, and again on the next search if that call failed. */
 export function createGazetteerSearch(openDatabase: () => Promise<SqlDatabase>): PlaceSearch {
@@ -52,7 +36,9 @@ export function createGazetteerSearch(openDatabase: () => Promise<SqlDatabase>):
           rankCandidates(await selectCandidates(database, query, near), query, near),
         ),
       );
-      return selectBest(rankings.flat()).map((ranked) => createPlaceResult(ranked, trimmedText));
+      return selectBestCandidates(rankings.flat()).map((ranked) =>
+        createPlaceResult(ranked, trimmedText),
+      );
     },
   };
 }

@@ -6,13 +6,15 @@ import { normalizeText } from './normalizeText';
 import type { ParsedQuery } from './parseQuery';
 import type { Candidate } from './selectCandidates';
 import { decodeSearchNames } from './storageFormat';
-import { hasStreetPart, isStreetName } from './streetAddress';
+import { hasStreetPart, isStreetName, startsInsideCjkText } from './streetAddress';
 
 export interface RankedCandidate {
   candidate: Candidate;
   score: number;
   /** The index of the best-matching search name. */
   nameIndex: number;
+  /** True if part of the query matches neither the name nor the area. */
+  isPartial: boolean;
   isStreetAddress: boolean;
 }
 
@@ -27,6 +29,8 @@ const WEIGHTS = {
   category: 25,
   townName: 16,
   streetAddress: 30,
+  /** With `area`, exceeds `proximity`: a typed region overrides the origin. */
+  streetAddressArea: 45,
   unmatchedText: -35,
   unmatchedShare: -60,
   proximity: 50,
@@ -64,12 +68,17 @@ function isRelevant(match: NameMatch, context: MatchContext): boolean {
   const isWholeName = match.nameCoverage === 1;
   const hasOtherCategory = query.category !== null && query.category !== candidate.category;
 
+  // An airport is also named after the town that it serves, which a longer query means instead.
+  const isAirportByTown = candidate.category === 'airport' && query.category !== 'airport';
+  if (isAirportByTown && (hasOtherCategory || match.unmatchedShare > 0)) return false;
+
   if (match.unmatchedShare === 0) {
     if (isNearby || match.matchesArea) return true;
     if (hasOtherCategory) return isWholeName && isWellKnown && !isRemote;
     return isWholeName || !isRemote || (isWellKnown && match.matchesNameStart);
   }
   if (!isWholeName || isStreetName(query.tokens, match)) return false;
+  if (candidate.category === 'town' && startsInsideCjkText(query.tokens, match)) return false;
   if (isNearby || match.matchesArea || matchesStreetAddress(match, context)) return true;
   if (candidate.category === 'town') {
     const endsQuery = match.endIndex === query.tokens.length;
@@ -84,6 +93,7 @@ function scoreMatch(match: NameMatch, context: MatchContext): number {
   const { query, candidate } = context;
   const isWholeName = match.nameCoverage === 1;
   const isTown = candidate.category === 'town';
+  const isStreetAddress = matchesStreetAddress(match, context);
   return (
     WEIGHTS.nameCoverage * match.nameCoverage +
     WEIGHTS.wholeName * Number(isWholeName) +
@@ -91,7 +101,8 @@ function scoreMatch(match: NameMatch, context: MatchContext): number {
     WEIGHTS.wholeWord * Number(!match.endsInsideWord) +
     WEIGHTS.area * Number(match.matchesArea) +
     WEIGHTS.townName * Number(isTown && isWholeName && !query.category) +
-    WEIGHTS.streetAddress * Number(matchesStreetAddress(match, context)) +
+    WEIGHTS.streetAddress * Number(isStreetAddress) +
+    WEIGHTS.streetAddressArea * Number(isStreetAddress && match.matchesArea) +
     WEIGHTS.unmatchedText * Number(match.unmatchedShare > 0) +
     WEIGHTS.unmatchedShare * match.unmatchedShare
   );
@@ -103,7 +114,7 @@ function scoreCandidate({ query, candidate, distanceKm }: MatchContext): number 
   // Generic words and stop words are not tokens, so only this term separates "Gare de Lyon" from
   // "Lyon Station".
   const hasTypedSpelling = [candidate.name, candidate.englishName].some(
-    (name) => name && normalizeText(name).startsWith(query.text),
+    (name) => name && ` ${normalizeText(name)}`.includes(` ${query.text}`),
   );
   return (
     candidate.importance +
@@ -117,7 +128,8 @@ function rankCandidate(context: MatchContext): RankedCandidate[] {
   const { query, candidate, distanceKm } = context;
   if (query.tokens.length === 0) {
     // A generic word alone lists that category by distance.
-    return [{ candidate, score: -(distanceKm ?? 0), nameIndex: 0, isStreetAddress: false }];
+    const score = -(distanceKm ?? 0);
+    return [{ candidate, score, nameIndex: 0, isPartial: false, isStreetAddress: false }];
   }
 
   const areaNames = joinAreaNames(candidate.areaSearchNames);
@@ -132,7 +144,8 @@ function rankCandidate(context: MatchContext): RankedCandidate[] {
 
   const score = best.score + scoreCandidate(context);
   const isStreetAddress = matchesStreetAddress(best.match, context);
-  return [{ candidate, score, nameIndex: best.nameIndex, isStreetAddress }];
+  const isPartial = best.match.unmatchedShare > 0;
+  return [{ candidate, score, nameIndex: best.nameIndex, isPartial, isStreetAddress }];
 }
 
 /** Scores the relevant `candidates` by match, importance and distance. The result is unordered. */

@@ -1,4 +1,5 @@
 import type { NameMatch } from './matchName';
+import { containsCjk } from './normalizeText';
 import { STREET_PREFIXES, STREET_SUFFIXES } from './vocabulary';
 
 const STREET_COMPOUND_PATTERN = /.(strasse|weg|allee|gasse)$/;
@@ -20,5 +21,14 @@ export function isStreetName(queryTokens: string[], { startIndex, endIndex }: Na
   const followsPrefix = STREET_PREFIXES.has(queryTokens[startIndex - 1] ?? '');
   // In "5 Park Av Boston", "Av" ends the street's name; in "Av Boston 5" it begins it.
   const isPrefixLeading = queryTokens.slice(0, startIndex - 1).every((token) => /^\d/.test(token));
-  return (followsPrefix && isPrefixLeading) || STREET_SUFFIXES.has(queryTokens[endIndex] ?? '');
+  return (
+    (followsPrefix && isPrefixLeading) ||
+    STREET_SUFFIXES.has(queryTokens[endIndex] ?? '') ||
+    queryTokens.slice(startIndex, endIndex).every(isStreetWord)
+  );
+}
+
+/** True if unmatched CJK text directly precedes the match, as 東 precedes 京都 in 東京都. */
+export function startsInsideCjkText(queryTokens: string[], match: NameMatch): boolean {
+  return !match.matchesArea && containsCjk(queryTokens[match.startIndex - 1] ?? '');
 }

@@ -7,6 +7,8 @@ import { tokenizeName } from '../searchNames';
 import type { TownIndex } from '../townIndex';
 
 interface TrainlineStation {
+  id: string;
+  parent_station_id?: string;
   name: string;
   latitude?: string;
   longitude?: string;
@@ -18,6 +20,7 @@ interface TrainlineStation {
   sncf_tvs_id?: string;
   trenitalia_rtvt_id?: string;
   is_suggestable: boolean;
+  is_city: boolean;
   is_main_station: boolean;
 }
 
@@ -31,6 +34,7 @@ interface HafasStop {
 
 const RAIL_PRODUCTS = ['nationalExpress', 'national', 'regionalExpress', 'regional', 'suburban'];
 const BUS_STOP_PATTERN = /routière|\b(bus|autobus|autostazione|coach|zob|mairie)\b/i;
+const PLATFORM_GROUP_PATTERN = /\bGl\.|\bGleis|\((tief|S|S-Bahn)\)$|\bHbf \(|Eurostar/;
 const STATION_WORD_PATTERN =
   /\b(station|gare|hbf|hb|bf|bhf|stazione|estaci[oó]n?|centraal)(?![a-z])|bahnhof/i;
 const MAX_TOWN_DISTANCE_KM = 18;
@@ -73,7 +77,7 @@ function listStationAliases(name: string, town: Town): string[] {
   const townTokens = tokenizeName(town.name);
   const startsWithTown = townTokens.every((token, index) => tokens[index] === token);
   const shortName = tokens.slice(townTokens.length).join(' ');
-  const isDistinctive = startsWithTown && town.population >= 200_000 && shortName.length > 7;
+  const isDistinctive = startsWithTown && town.population >= 100_000 && shortName.length >= 7;
   return isDistinctive ? [plainName, shortName] : [plainName];
 }
 
@@ -149,10 +153,13 @@ export async function readEuropeanStations(townIndex: TownIndex): Promise<Place[
   const trainlineStations: TrainlineStation[] = (await import(staticUrl.href)).default;
   const hafasStops = readHafasStops();
   const hafasIds = new Set(hafasStops.map(({ id }) => id));
+  const parentIds = new Set(trainlineStations.map((station) => station.parent_station_id));
   return [
     ...trainlineStations
+      // A city entry with children stands for all of the city's stations.
+      .filter((station) => !(station.is_city && parentIds.has(station.id)))
       .filter((station) => isRailwayStation(station, hafasIds))
       .flatMap((station) => convertTrainlineStation(station, townIndex)),
     ...hafasStops.flatMap((stop) => convertHafasStop(stop, townIndex)),
-  ];
+  ].filter(({ name }) => !PLATFORM_GROUP_PATTERN.test(name));
 }

@@ -12,8 +12,15 @@ import type { TownIndex } from '../townIndex';
 interface JapaneseStation {
   gid: number;
   name: { ja: string; en: string };
-  location: { lat: number; lng: number };
+  location: { lat: number; lng: number; locality1: { ja?: string } };
   lines: unknown[];
+}
+
+const MAX_TOWN_DISTANCE_KM = 30;
+
+/** Returns the names that GeoNames can have for a municipality. A ward (区) is part of Tokyo. */
+function listMunicipalityNames(name: string): string[] {
+  return name.endsWith('区') ? ['東京都'] : [name, name.replace(/[市町村]$/, '')];
 }
 
 function createTokenizer(): Promise<Tokenizer<IpadicFeatures>> {
@@ -60,7 +67,10 @@ export async function readJapaneseStations(townIndex: TownIndex): Promise<Place[
 
   return [...uniqueStations.values()].flatMap(({ name, location, lines }) => {
     const point = { lat: location.lat, lon: location.lng };
-    const town = townIndex.findEnclosingTown(point, 'JP');
+    const municipalities = listMunicipalityNames(location.locality1.ja ?? '');
+    const town =
+      townIndex.findNamedTown(point, municipalities, MAX_TOWN_DISTANCE_KM) ??
+      townIndex.findEnclosingTown(point, 'JP');
     if (!town) return [];
     return {
       ...point,

@@ -21,18 +21,26 @@ const LOCAL_NAME_PATTERNS: Record<string, RegExp> = {
 // Lower-case entries are machine transliterations, and upper-case ones are codes.
 const EXONYM_PATTERN = /^[A-Z][a-zà-ÿ][A-Za-zÀ-ÿ '-]{2,}$/;
 
+function simplifyHan(name: string): string {
+  return Array.from(name, (character) => HAN_VARIANTS.get(character) ?? character).join('');
+}
+
 /** GeoNames does not tag languages, so the script and the Han forms select the local name. */
 function selectLocalName(countryCode: string, names: string[]): string | undefined {
-  const localNames = names.filter((name) => LOCAL_NAME_PATTERNS[countryCode]?.test(name));
-  const variantSign = countryCode === 'CN' ? 1 : -1;
+  const scriptNames = names.filter((name) => LOCAL_NAME_PATTERNS[countryCode]?.test(name));
+  // A name with the city suffix is the municipality's; others can be those of its seat.
+  const cityNames = scriptNames.filter((name) => /..市$/.test(name));
+  const localNames = cityNames.length > 0 ? cityNames : scriptNames;
   const countVariants = (name: string) => [...name].filter((han) => HAN_VARIANTS.has(han)).length;
   // A current name has several forms in the list (渋谷, 渋谷区); a historical name has one.
   const countForms = (name: string) => localNames.filter((other) => other.startsWith(name)).length;
-  return [...localNames].sort(
+  const [localName] = [...localNames].sort(
     (first, second) =>
-      countForms(second) - countForms(first) ||
-      variantSign * (countVariants(first) - countVariants(second)),
-  )[0];
+      countForms(second) - countForms(first) || countVariants(second) - countVariants(first),
+  );
+  return localName && countryCode === 'CN'
+    ? simplifyHan(localName).replace(/(..)市$/, '$1')
+    : localName;
 }
 
 function parseTown(columns: string[]): Town {
@@ -51,7 +59,7 @@ function parseTown(columns: string[]): Town {
     name: localName ?? latinName,
     englishName: localName ? latinName : null,
     aliases: [
-      ...cjkNames.flatMap((alias) => [alias, alias.replace(/(..) ?[市区區시구]$/, '$1')]),
+      ...cjkNames.flatMap((alias) => [alias, alias.replace(/(..) ?[市区區町시구]$/, '$1')]),
       ...names.filter((alias) => hasExonyms && !isCjkCountry && EXONYM_PATTERN.test(alias)),
     ],
     importance: Math.round(12 * Math.log10(Math.max(population, 500)) - 12),
