@@ -8,7 +8,7 @@ import { createSurface, decodeImage } from '../../src/rendering/images';
 import { MAP_IMAGE_SIZE, type Maps, type MapViewProps } from '../../src/services/places';
 import type { FakeDevice } from './fakeDevice';
 
-export const DEGREES_PER_POINT = 0.00001;
+const DEGREES_PER_POINT = 0.00001;
 
 const TILE_SIZE = 768;
 const TILE_OFFSETS = [-1, 0, 1].flatMap((column) => [-1, 0, 1, 2].map((row) => ({ column, row })));

@@ -46,3 +46,11 @@ export async function shareAndDownload(page: Page) {
   await page.getByTestId('dev-panel').getByRole('button', { name: 'Close' }).tap();
   return bytes;
 }
+
+/** Answers the open library with a file of the user's own. */
+export async function chooseFile(page: Page, bytes: Uint8Array) {
+  const pendingChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Choose a file…');
+  const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(bytes) };
+  await (await pendingChooser).setFiles(file);
+}

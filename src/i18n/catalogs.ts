@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() defers evaluating a catalogue until its language is used. */
 import type { LanguageCode } from '../domain/language';
 
+/** `require` defers evaluating a catalogue until its language is used. */
 const CATALOG_LOADERS: Record<LanguageCode, () => object> = {
   en: () => require('./locales/en.json'),
   ja: () => require('./locales/ja.json'),

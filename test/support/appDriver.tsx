@@ -5,14 +5,18 @@ import { App } from '../../src/App';
 import { layOutCanvas } from './canvasGestures';
 import { createTestPhone, readSample, type TestPhone } from './testPhone';
 
-/** Lets pending promises, frames and query notifications reach the screen. */
-export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+const FLUSHED_TICK_COUNT = 6;
+
+/** Lets pending promises, frames and query notifications run. It counts ticks, not elapsed time. */
+export async function flushUpdates() {
+  for (let tick = 0; tick < FLUSHED_TICK_COUNT; tick += 1) {
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+  }
 }
 
 export async function launchApp(phone = createTestPhone()) {
   render(<App services={phone.services} />);
-  await screen.findAllByRole('tab');
+  await screen.findAllByRole('button');
   await flushUpdates();
   return phone;
 }

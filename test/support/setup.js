@@ -8,8 +8,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The sheet library warns that the test renderer has no native scroll view.
-const printWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!String(message).includes('scrollable node handle')) printWarning(message, ...details);
-};
+// The test renderer has no native scroll view, and these library components update from timers.
+const LIBRARY_MESSAGE = /scrollable node handle|wrapped in act[^]*(BottomTabView|VirtualizedList)/;
+
+for (const level of ['warn', 'error']) {
+  const printMessage = console[level];
+  console[level] = (...parts) => {
+    if (!LIBRARY_MESSAGE.test(parts.map(String).join(' '))) printMessage(...parts);
+  };
+}

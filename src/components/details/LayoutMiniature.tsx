@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-
 import Ionicons from '@expo/vector-icons/Ionicons';
+
 import type { CardLayout, PhotoLayer } from '../../domain/card';
 import { LIGHT_PALETTE } from '../../theme/palette';
 import { LayerThumbnail } from '../photo/LayerThumbnail';

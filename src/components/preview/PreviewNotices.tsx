@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Card } from '../../domain/card';
 import { isDatePast } from '../../domain/localDateTime';
+import { useFaceCheck } from '../../hooks/useFaceCheck';
 import { useFaceHiding } from '../../hooks/useFaceHiding';
 import { useMapImage } from '../../hooks/useMapImage';
-import { useVisibleFaceCount } from '../../hooks/useVisibleFaceCount';
 import { DateTimeSheet } from '../details/DateTimeSheet';
 import { Banner } from '../ui/Banner';
 
@@ -13,7 +13,7 @@ import { Banner } from '../ui/Banner';
 export function PreviewNotices({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { openSheet } = useRuntime().overlays;
-  const visibleFaceCount = useVisibleFaceCount(card.layers);
+  const { visibleFaceCount, hasCheckFailed } = useFaceCheck(card.layers);
   const faceHiding = useFaceHiding();
   const { requestMapImage, isDownloading } = useMapImage();
   const { place } = card;
@@ -28,6 +28,7 @@ export function PreviewNotices({ card }: { card: Card }) {
           action={{ label: t('faces.hide'), onPress: () => faceHiding.run(card.layers) }}
         />
       )}
+      {hasCheckFailed && <Banner icon="eye-outline" message={t('faces.failed')} />}
       {showsDetails && isDatePast(card, new Date()) && (
         <Banner
           icon="calendar-outline"

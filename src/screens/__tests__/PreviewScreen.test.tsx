@@ -1,0 +1,169 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  chooseCentralStation,
+  flushUpdates,
+  openPreview,
+  press,
+  readStoredCard,
+  relaunchApp,
+  setCondition,
+  setTitle,
+  shareCard,
+  startMeetingCard,
+  startRouteCard,
+} from '../../../test/support/appDriver';
+import { createSolidJpeg } from '../../../test/support/testImages';
+import { readSample } from '../../../test/support/testPhone';
+
+const createPhoto = () => createSolidJpeg({ width: 400, height: 300 });
+
+async function previewBlankCard() {
+  const phone = await startMeetingCard(await createPhoto());
+  await openPreview();
+  return phone;
+}
+
+describe('status', () => {
+  test('sharing marks the card as exported without changing its edit date', async () => {
+    const phone = await previewBlankCard();
+    const { updatedAt } = await readStoredCard(phone);
+
+    await shareCard(phone);
+
+    expect(await readStoredCard(phone)).toMatchObject({ status: 'exported', updatedAt });
+  });
+
+  test('saving to Photos confirms and marks the card as exported', async () => {
+    const phone = await previewBlankCard();
+
+    await press('Save to Photos');
+
+    expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen();
+    expect((await readStoredCard(phone)).status).toBe('exported');
+  });
+
+  test('a later edit returns the card to draft', async () => {
+    const phone = await previewBlankCard();
+    await shareCard(phone);
+    await press('Back');
+
+    await press('Arrow');
+
+    expect((await readStoredCard(phone)).status).toBe('draft');
+  });
+
+  test('starring is not an edit', async () => {
+    const phone = await previewBlankCard();
+    await shareCard(phone);
+
+    await press('Favorite', 'switch');
+
+    expect(await readStoredCard(phone)).toMatchObject({ isFavorite: true, status: 'exported' });
+  });
+});
+
+test('Share sends the file that Preview displays', async () => {
+  const phone = await previewBlankCard();
+
+  await shareCard(phone);
+
+  const [sharedPath] = phone.device.store.getState().sharedPaths;
+  expect(screen.getByLabelText('The image you will share').props.source.uri).toBe(
+    phone.services.files.getUri(sharedPath),
+  );
+});
+
+test('Share tapped twice opens one share sheet, and a later share works', async () => {
+  const phone = await previewBlankCard();
+  const shareButton = screen.getByRole('button', { name: 'Share' });
+
+  await act(async () => [1, 2].forEach(() => fireEvent.press(shareButton)));
+  await flushUpdates();
+  expect(phone.device.store.getState().sharedPaths).toHaveLength(1);
+
+  await press('Back');
+  await openPreview();
+  await shareCard(phone);
+  expect(phone.device.store.getState().sharedPaths).toHaveLength(2);
+});
+
+test('a route whose last photo is missing shows an error and cannot be shared', async () => {
+  const photo = await createPhoto();
+  const phone = await startRouteCard([photo, photo, photo, photo]);
+  phone.fileContents.delete((await readStoredCard(phone)).layers[3].sourceUri);
+  await relaunchApp(phone);
+  await press(/^Untitled card/);
+
+  await press('Preview');
+
+  expect(await screen.findByText("Couldn't make the image")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save to Photos' })).toBeDisabled();
+});
+
+describe('face check', () => {
+  test('it reports visible faces, changes nothing and does not block sharing', async () => {
+    const phone = await startMeetingCard();
+    await openPreview();
+    await screen.findByText('2 faces are still visible');
+
+    await shareCard(phone);
+
+    expect((await readStoredCard(phone)).layers[0].annotations).toEqual([]);
+  });
+
+  test('Hide covers the faces of every step', async () => {
+    const phone = await startRouteCard([readSample('station-gate'), readSample('street-corner')]);
+    await openPreview();
+    await screen.findByText('3 faces are still visible');
+
+    await press('Hide');
+
+    expect(await screen.findByText('3 faces hidden')).toBeOnTheScreen();
+    const { layers } = await readStoredCard(phone);
+    expect(layers.map(({ annotations }) => annotations.length)).toEqual([2, 1]);
+    expect(screen.queryByText(/still visible/)).toBeNull();
+  });
+
+  test('a failed check says so instead of implying that there are no faces', async () => {
+    const phone = await startMeetingCard();
+    await setCondition(phone, 'visionFails', true);
+
+    await openPreview();
+
+    expect(await screen.findByText(/^Couldn't check for faces/)).toBeOnTheScreen();
+  });
+});
+
+test('a past date is pointed out', async () => {
+  await startMeetingCard(await createPhoto());
+  await press('Date/time');
+  await press('Today', 'radio');
+  await press(/^Date,/);
+  await press('−1 day', 'radio');
+  await press('Done');
+
+  await openPreview();
+
+  expect(screen.getByText('This date has already passed')).toBeOnTheScreen();
+});
+
+test('Copy details puts the title, coordinates and link on the clipboard', async () => {
+  const phone = await startMeetingCard(await createPhoto());
+  await setTitle('West Exit');
+  await chooseCentralStation();
+  await press('Use this spot');
+  await openPreview();
+
+  await press('Copy details');
+
+  expect((await phone.services.clipboard.readText()).split('\n')).toEqual([
+    'West Exit',
+    '',
+    'Central Station',
+    '1 Station Rd',
+    '35.681236, 139.767125',
+    'https://maps.apple.com/?ll=35.681236,139.767125&q=Central%20Station',
+  ]);
+});
