@@ -44,12 +44,20 @@ export function formatDate(dateTime: string, locale: FormatLocale): string {
   return formatFields(dateTime, locale, { weekday: 'short', ...getDayFields(dateTime) });
 }
 
+/** Avoids `Intl`, because some CLDR versions (48.0, 48.1) give "AM" and "PM" for Korean. */
+function formatKoreanTime(dateTime: string): string {
+  const [hour, minute] = getTimePart(dateTime).split(':');
+  return `${Number(hour) < 12 ? '오전' : '오후'} ${Number(hour) % 12 || 12}:${minute}`;
+}
+
 export function formatTime(dateTime: string, locale: FormatLocale): string {
   // `hour12: false` prints midnight as 24:15 in some locales.
   if (locale.uses24HourClock) return getTimePart(dateTime);
+  if (locale.language === 'ko') return formatKoreanTime(dateTime);
   const time = formatFields(dateTime, locale, { hour: 'numeric', minute: '2-digit', hour12: true });
   // `hour12: true` counts from 0 in 24-hour locales, which only Japanese readers expect.
-  return locale.language === 'ja' ? time : time.replace(/\b0?0(?=[:.]\d)/, '12');
+  if (locale.language === 'ja') return time;
+  return time.replace(/\d+/, (hour) => (Number(hour) === 0 ? '12' : hour));
 }
 
 /** For example "Today, 9:38 AM", "Yesterday" or "Jan 6". */
