@@ -2,7 +2,7 @@ import type { PlaceResult, PlaceSearch } from '../../src/services/places';
 
 const STATION = { alternateName: null, category: 'station', isApproximate: false } as const;
 
-const RECORDS: PlaceResult[] = [
+const RECORDS: Omit<PlaceResult, 'area'>[] = [
   {
     ...STATION,
     id: 'p1',
@@ -34,5 +34,7 @@ const RECORDS: PlaceResult[] = [
 /** Fixed records, for tests. The dev entry searches the real gazetteer. */
 export const fakePlaceSearch: PlaceSearch = {
   search: async (query) =>
-    RECORDS.filter(({ name }) => name.toLowerCase().includes(query.toLowerCase())),
+    RECORDS.filter(({ name }) => name.toLowerCase().includes(query.toLowerCase())).map(
+      (record) => ({ ...record, area: record.address }),
+    ),
 };

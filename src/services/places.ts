@@ -12,7 +12,9 @@ export interface PlaceResult extends Coordinates {
   name: string;
   /** The record's name in its other script, if it has one. */
   alternateName: string | null;
-  /** Town, region and country; for a street address query, the query text. */
+  /** Town, region and country, which tell equally named results apart. */
+  area: string;
+  /** `area`, or for a street address query, the query text. */
   address: string;
   category: PlaceCategory;
   /** True for towns and model-labelled records, whose position the user should check. */

@@ -5,11 +5,10 @@ import { createPinStart, type PinStart } from '../../domain/pinStart';
 import type { PlaceSearchState } from '../../hooks/usePlaceSearch';
 import type { PlaceCategory, PlaceResult } from '../../services/places';
 import type { IconName } from '../../theme/icons';
-import { RADIUS } from '../../theme/metrics';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { Group } from '../ui/Group';
-import { Skeleton } from '../ui/Skeleton';
+import { PlaceListSkeleton } from './PlaceListSkeleton';
 import { PlaceRow } from './PlaceRow';
 
 const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
@@ -44,7 +43,7 @@ export function PlaceSearchOutcome({ search, origin, onChoose }: PlaceSearchOutc
         />
       );
     case 'loading':
-      return <Skeleton style={{ height: 190, borderRadius: RADIUS.tile }} />;
+      return <PlaceListSkeleton />;
     case 'unavailable':
       return (
         <EmptyState
@@ -91,7 +90,7 @@ export function PlaceSearchOutcome({ search, origin, onChoose }: PlaceSearchOutc
               key={result.id}
               icon={CATEGORY_ICONS[result.category]}
               title={result.name}
-              subtitle={[result.alternateName, result.address].filter(Boolean).join(' · ')}
+              subtitle={[result.alternateName, result.area].filter(Boolean).join(' · ')}
               coordinates={result}
               origin={origin}
               onPress={() => onChoose(getResultStart(result))}

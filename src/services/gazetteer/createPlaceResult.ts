@@ -7,7 +7,7 @@ import { MODEL_LABELLED_SOURCE } from './storageFormat';
 
 const ENGLISH_NAME_INDEX = 1;
 
-function formatAddress(candidate: Candidate, isEnglish: boolean): string {
+function formatArea(candidate: Candidate, isEnglish: boolean): string {
   const town =
     candidate.category === 'town'
       ? { name: candidate.name, englishName: candidate.englishName }
@@ -29,15 +29,15 @@ export function createPlaceResult(
   const isEnglish = containsCjk(name + candidate.countryName)
     ? !containsCjk(queryText)
     : englishName !== null && nameIndex === ENGLISH_NAME_INDEX;
-  const address = isStreetAddress
-    ? queryText.trim().replace(/\s+/g, ' ')
-    : formatAddress(candidate, isEnglish);
+  const area = formatArea(candidate, isEnglish);
+  const address = isStreetAddress ? queryText.trim().replace(/\s+/g, ' ') : area;
   const usesEnglishName = isEnglish && englishName !== null;
 
   return {
     id: `${source}:${candidate.id}`,
     name: usesEnglishName ? englishName : name,
     alternateName: usesEnglishName ? name : englishName,
+    area,
     address: truncateText(address, TEXT_LIMITS.placeAddress),
     category,
     isApproximate: category === 'town' || source === MODEL_LABELLED_SOURCE,

@@ -136,6 +136,11 @@ describe('street addresses', () => {
 });
 
 describe('results', () => {
+  test('for a street address name the area of each equally named town', async () => {
+    const [first, second] = await placeSearch.search('12 Main St, Springfield', null);
+    expect(first.area).not.toBe(second.area);
+  });
+
   test('are in the script of the query', async () => {
     expect(await findFirst('부산역')).toMatchObject({
       name: '부산역',
