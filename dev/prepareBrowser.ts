@@ -25,6 +25,12 @@ export async function prepareBrowser(): Promise<void> {
   // The sheet library calls this on blur, and react-native-web has only its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+  // A browser scrolls the page to a field that takes the focus while its sheet is still sliding in.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusInPlace() {
+    focus.call(this, { preventScroll: true });
+  };
+
   // A desktop window shows the app as a phone-sized column.
   document.body.style.background = '#D8CCBA';
   document.getElementById('root')?.setAttribute('style', 'max-width: 430px; margin: 0 auto');

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { IncomingPhotoReceiver } from '../components/photo/IncomingPhotoReceiver';
 import { ProgressOverlay } from '../components/ui/ProgressOverlay';
 import { SheetHost } from '../components/ui/SheetHost';
+import { ToastTimer } from '../components/ui/ToastTimer';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { usePalette } from '../theme/themedStyles';
 import { RootNavigator } from './RootNavigator';
@@ -38,6 +39,7 @@ export function NavigationRoot() {
       <View style={{ flex: 1 }} aria-hidden={isCovered}>
         <RootNavigator />
       </View>
+      <ToastTimer />
       <SheetHost />
       <ProgressOverlay />
       {isReady && <IncomingPhotoReceiver />}

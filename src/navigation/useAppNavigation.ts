@@ -6,6 +6,7 @@ import {
   type TabNavigationState,
 } from '@react-navigation/native';
 
+import { useRuntime } from '../contexts/RuntimeContext';
 import type { CardKind } from '../domain/card';
 import { isTabName, type RouteName, type RouteParameters } from './routes';
 
@@ -21,15 +22,22 @@ function resetToRoute(navigationState: NavigationState, name: RouteName) {
   return CommonActions.reset({ ...state, index, history });
 }
 
+/** Navigates for a user action, and hides the toast that belonged to the screen being left. */
 export function useAppNavigation() {
   const navigation = useNavigation<NavigationProp<RouteParameters>>();
+  const { hideToast } = useRuntime().overlays;
+
+  function dispatch(action: Parameters<typeof navigation.dispatch>[0]) {
+    hideToast();
+    navigation.dispatch(action);
+  }
+
   return {
-    navigate: navigation.navigate,
-    goBack: () => navigation.goBack(),
+    navigate: <Name extends RouteName>(name: Name, parameters?: RouteParameters[Name]) =>
+      dispatch(CommonActions.navigate(name, parameters)),
+    goBack: () => dispatch(CommonActions.goBack()),
     /** Unlike `navigate`, drops the camera, Place search and Pin adjust from the back history. */
     showCardEditor: (kind: CardKind) =>
-      navigation.dispatch((state) =>
-        resetToRoute(state, kind === 'route' ? 'RouteEditor' : 'Editor'),
-      ),
+      dispatch((state) => resetToRoute(state, kind === 'route' ? 'RouteEditor' : 'Editor')),
   };
 }

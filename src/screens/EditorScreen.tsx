@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { AnnotationWorkspace } from '../components/editor/AnnotationWorkspace';
+import {
+  AnnotationWorkspace,
+  SELECTION_STRIP_HEIGHT,
+} from '../components/editor/AnnotationWorkspace';
 import { CanvasArea } from '../components/editor/CanvasArea';
 import { EditorHeader } from '../components/editor/EditorHeader';
 import { EditorHint } from '../components/editor/EditorHint';
@@ -37,6 +40,7 @@ export function EditorScreen() {
   return (
     <Screen
       hasCanvas
+      toastInset={editing.selectedAnnotation ? SELECTION_STRIP_HEIGHT : 0}
       header={header}
       footer={<EditorTools editing={editing} onFacesRequested={() => showHint('faces')} />}
     >

@@ -3,7 +3,9 @@ export const LIGHT_PALETTE = {
   surface: '#FFFFFF',
   surfaceSheet: '#FDFAF5',
   surfaceMuted: '#EDE5D8',
-  surfaceInverse: '#2A2318',
+  /** The selected segment on `surfaceMuted`. */
+  surfaceRaised: '#FFFFFF',
+  surfaceInverse: '#3A3126',
   border: '#E3D9C9',
   textPrimary: '#2A2318',
   textSecondary: '#6B5C4B',
@@ -30,6 +32,7 @@ export const DARK_PALETTE: Palette = {
   surface: '#262220',
   surfaceSheet: '#201D1A',
   surfaceMuted: '#2E2A27',
+  surfaceRaised: '#4D453E',
   surfaceInverse: '#3D3732',
   border: '#3A3530',
   textPrimary: '#F0E8DC',

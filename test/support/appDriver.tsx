@@ -87,7 +87,7 @@ export async function setTitle(title: string) {
 /** Goes from the Editor to Pin adjust for the fixed record "Central Station". */
 export async function chooseCentralStation() {
   await press('Map');
-  await typeText('Station, airport, landmark or town', 'Central Station');
+  await typeText('Station, landmark or town', 'Central Station');
   await press(/^Central Station/);
 }
 

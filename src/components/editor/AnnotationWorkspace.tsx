@@ -9,6 +9,8 @@ import { EditorCanvas } from '../canvas/EditorCanvas';
 import { LabelSheet } from './LabelSheet';
 import { SelectionBar } from './SelectionBar';
 
+export const SELECTION_STRIP_HEIGHT = 66;
+
 /** The canvas, with a strip below it for the selection bar, so that the bar never covers the photo. */
 export function AnnotationWorkspace({
   editing,
@@ -62,5 +64,9 @@ export function AnnotationWorkspace({
 }
 
 const styles = StyleSheet.create({
-  selectionStrip: { height: 66, justifyContent: 'center', paddingHorizontal: SPACING.md },
+  selectionStrip: {
+    height: SELECTION_STRIP_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
 });

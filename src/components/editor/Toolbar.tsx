@@ -5,15 +5,18 @@ import { SPACING } from '../../theme/metrics';
 import { ToolButton, type Tool } from './ToolButton';
 
 const MAX_COLUMN_COUNT = 5;
+const MIN_TOOL_WIDTH = 68;
 
 /** Below this window height, a second row of tools would leave too little for the photo. */
 const MIN_HEIGHT_FOR_GRID = 700;
 
 export function Toolbar({ tools }: { tools: Tool[] }) {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
 
   if (height < MIN_HEIGHT_FOR_GRID || hasLargeText) {
+    // Half a tool at the edge shows that the row scrolls.
+    const minWidth = width / (Math.floor(width / MIN_TOOL_WIDTH) + 0.5);
     return (
       <ScrollView
         horizontal
@@ -22,7 +25,9 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
         contentContainerStyle={styles.row}
       >
         {tools.map((tool) => (
-          <ToolButton key={tool.name} {...tool} />
+          <View key={tool.name} style={[styles.scrollingTool, { minWidth }]}>
+            <ToolButton {...tool} />
+          </View>
         ))}
       </ScrollView>
     );
@@ -42,7 +47,8 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.lg },
-  row: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: 6 },
+  row: { paddingLeft: SPACING.xs, paddingTop: 6 },
+  scrollingTool: { paddingHorizontal: SPACING.xs },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -25,7 +25,11 @@ export function CardList({ list, header, emptyState }: CardListProps) {
 
   const placeholders = {
     pending: <CardListSkeleton />,
-    success: <EmptyState {...emptyState} />,
+    success: (
+      <View style={styles.emptyArea}>
+        <EmptyState {...emptyState} />
+      </View>
+    ),
     error: (
       <EmptyState
         icon="alert-circle-outline"
@@ -52,12 +56,15 @@ export function CardList({ list, header, emptyState }: CardListProps) {
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={contentPadding}
+      contentContainerStyle={[contentPadding, styles.content]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  // The cap keeps the message above the keyboard during a search.
+  emptyArea: { flexGrow: 1, maxHeight: 420, justifyContent: 'center' },
   header: { gap: SPACING.sm, paddingBottom: SPACING.md },
   row: { paddingBottom: SPACING.sm },
 });

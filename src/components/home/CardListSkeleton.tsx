@@ -4,22 +4,18 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
 import { Skeleton } from '../ui/Skeleton';
+import { SKELETON_TITLE_WIDTHS, SkeletonLines } from '../ui/SkeletonLines';
 import { ROW_THUMBNAIL_SIZE } from './CardRow';
-
-const TITLE_WIDTHS = ['70%', '55%', '62%'] as const;
 
 export function CardListSkeleton() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
-      {TITLE_WIDTHS.map((width) => (
+      {SKELETON_TITLE_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
           <Skeleton style={styles.thumbnail} />
-          <View style={styles.lines}>
-            <Skeleton style={{ width, height: 14 }} />
-            <Skeleton style={{ width: '35%', height: 10 }} />
-          </View>
+          <SkeletonLines titleWidth={width} />
         </View>
       ))}
     </View>
@@ -35,5 +31,4 @@ const useStyles = createThemedStyles((palette) => ({
     overflow: 'hidden',
   },
   thumbnail: { width: ROW_THUMBNAIL_SIZE, height: ROW_THUMBNAIL_SIZE, borderRadius: 0 },
-  lines: { flex: 1, justifyContent: 'center', gap: SPACING.sm },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PhotoLayer } from '../../domain/card';
 import { RADIUS } from '../../theme/metrics';
@@ -9,6 +9,8 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 interface StepPhotoProps {
   layer: PhotoLayer;
   stepNumber: number;
@@ -17,9 +19,13 @@ interface StepPhotoProps {
 
 export function StepPhoto({ layer, stepNumber, onPress }: StepPhotoProps) {
   const { t } = useTranslation();
+  const edge = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 72 : 96;
   return (
     <Touchable aria-label={t('route.editPhoto', { number: stepNumber })} onPress={onPress}>
-      <LayerThumbnail layer={layer} style={styles.thumbnail} />
+      <LayerThumbnail
+        layer={layer}
+        style={{ width: edge, height: edge, borderRadius: RADIUS.field }}
+      />
       <View style={[styles.badge, styles.numberBadge]}>
         <AppText variant="captionStrong" color="textInverse" allowFontScaling={false}>
           {stepNumber}
@@ -33,7 +39,6 @@ export function StepPhoto({ layer, stepNumber, onPress }: StepPhotoProps) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 96, height: 96, borderRadius: RADIUS.field },
   badge: {
     position: 'absolute',
     width: 24,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
+import { createThemedStyles } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import type { OptionGroupProps } from './ChipGroup';
 import { Touchable } from './Touchable';
@@ -55,8 +55,7 @@ const useStyles = createThemedStyles((palette) => ({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
-    borderWidth: 1,
-    borderColor: 'transparent',
+    borderRadius: RADIUS.field,
   },
-  selectedSegment: getSurfaceStyle(palette, RADIUS.field),
+  selectedSegment: { backgroundColor: palette.surfaceRaised },
 }));

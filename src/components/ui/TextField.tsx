@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   labelRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   input: { paddingHorizontal: SPACING.md + 2, paddingVertical: SPACING.md },
-  multilineInput: { height: 104, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 112, maxHeight: 168, textAlignVertical: 'top' },
 });

@@ -1,31 +1,18 @@
-import { useEffect } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { Toast } from '../../contexts/overlayStore';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FLOATING_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
-const BASE_DURATION_MS = 2500;
-const DURATION_PER_CHARACTER_MS = 50;
-const ACTION_DURATION_MS = 2500;
-
 function ToastView({ toast, bottom }: { toast: Toast; bottom: number }) {
   const { hideToast } = useRuntime().overlays;
   const styles = useStyles();
   const { message, icon, action } = toast;
-  useAnnouncement(message);
-
-  useEffect(() => {
-    const readingTimeMs = BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
-    const timer = setTimeout(hideToast, readingTimeMs + (toast.action ? ACTION_DURATION_MS : 0));
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
 
   return (
     <Animated.View

@@ -110,16 +110,6 @@ export function setAnnotationBox(
   return { ...annotation, ...getAnnotationFields(box, layer), strokeWidth };
 }
 
-/** Makes `annotation` cover `rect`, given in source pixels, without rotation. */
-export function fitAnnotationToRect(
-  annotation: Annotation,
-  rect: Rect,
-  layer: LayerGeometry,
-): Annotation {
-  const box = { center: getRectCenter(rect), width: rect.width, height: rect.height, rotation: 0 };
-  return setAnnotationBox(annotation, layer, box);
-}
-
 export function containsPoint(
   annotation: Annotation,
   layer: LayerGeometry,

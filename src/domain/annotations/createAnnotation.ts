@@ -2,6 +2,7 @@ import type { Annotation, AnnotationType, PhotoLayer } from '../card';
 import { getFitScale, type Point, type Rect, type Size } from '../geometry';
 import {
   ARROW_WIDTH_PER_STROKE,
+  convertFromLocalPoint,
   getAnnotationBox,
   getAnnotationFields,
   getRectCenter,
@@ -68,13 +69,27 @@ function findFreeCenter({ layer, visibleRect }: AnnotationOptions, size: Size): 
   );
 }
 
+/** Returns the tail of the latest annotation, if that is an arrow and a label fits there in view. */
+function findArrowTail({ layer, visibleRect }: AnnotationOptions, size: Size): Point | null {
+  const latest = layer.annotations.at(-1);
+  if (latest?.type !== 'arrow') return null;
+  const arrow = getAnnotationBox(latest, layer);
+  const tail = convertFromLocalPoint(arrow, { x: 0, y: -(arrow.height + size.height / 2) / 2 });
+  const center = getRectCenter(visibleRect);
+  const isInView =
+    Math.abs(tail.x - center.x) <= (visibleRect.width - size.width) / 2 &&
+    Math.abs(tail.y - center.y) <= (visibleRect.height - size.height) / 2;
+  return isInView ? tail : null;
+}
+
 /** A label's box is an estimate until `changeLabelText` has measured its text. */
 export function createAnnotation(options: AnnotationOptions): Annotation {
   const { id, type, color, text = '', source = 'manual', layer, visibleRect } = options;
   const hasStroke = type === 'arrow' || type === 'circle';
   const strokeWidth = hasStroke ? getStrokeWidth('medium', visibleRect) : 0;
   const size = getDefaultSize(options, strokeWidth);
-  const box = { ...size, center: findFreeCenter(options, size), rotation: 0 };
+  const arrowTail = type === 'text' ? findArrowTail(options, size) : null;
+  const box = { ...size, center: arrowTail ?? findFreeCenter(options, size), rotation: 0 };
   return {
     id,
     type,

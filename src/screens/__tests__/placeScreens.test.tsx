@@ -22,7 +22,7 @@ import { createTestPhone } from '../../../test/support/testPhone';
 const createPhoto = () => createSolidJpeg({ width: 400, height: 300 });
 const startBlankCard = async (phone = createTestPhone()) =>
   startMeetingCard(await createPhoto(), phone);
-const search = (query: string) => typeText('Station, airport, landmark or town', query);
+const search = (query: string) => typeText('Station, landmark or town', query);
 const readPlace = async (phone) => (await readStoredCard(phone)).place;
 
 async function openSearch(phone = createTestPhone()) {

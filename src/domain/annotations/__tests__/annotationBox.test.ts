@@ -1,11 +1,11 @@
 import { buildAnnotation, buildLayer } from '../../../../test/support/cardFactory';
-import { containsPoint, fitAnnotationToRect, getAnnotationBox } from '../annotationBox';
+import { containsPoint, setAnnotationBox, getAnnotationBox } from '../annotationBox';
 
 const layer = buildLayer({ crop: { x: 0.25, y: 0.5, w: 0.5, h: 0.5 } });
-const rect = { x: 600, y: 750, width: 400, height: 60 };
-const mosaic = fitAnnotationToRect(buildAnnotation({ type: 'mosaic', rotation: 30 }), rect, layer);
+const box = { center: { x: 800, y: 780 }, width: 400, height: 60, rotation: 0 };
+const mosaic = setAnnotationBox(buildAnnotation({ type: 'mosaic', rotation: 30 }), layer, box);
 
-test('stores a source rectangle as fractions of the cropped photo', () => {
+test('stores a box as fractions of the cropped photo', () => {
   expect(mosaic).toMatchObject({ x: 0.25, y: 0.25, w: 0.5, h: 0.1, rotation: 0 });
 });
 

@@ -53,3 +53,11 @@ describe.each(['arrow', 'circle'])('the thickness of an %s', (type) => {
     expect(changed.h).toBeCloseTo(annotation.h);
   });
 });
+
+test('a label added after an arrow starts at its tail, clear of the head', () => {
+  const layer = buildLayer();
+  const arrow = createOn(layer, 'arrow');
+  const label = createOn({ ...layer, annotations: [arrow] }, 'text');
+  expect(label.y + label.h).toBeGreaterThan(arrow.y);
+  expect(label.y + label.h).toBeLessThan(arrow.y + arrow.h / 4);
+});
