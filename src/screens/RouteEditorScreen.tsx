@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { DetailsSummary } from '../components/details/DetailsSummary';
@@ -21,6 +23,9 @@ export function RouteEditorScreen() {
   const { navigate } = useAppNavigation();
   const { layers } = useOpenCard();
 
+  // Horizontal movement is left to the iOS edge swipe.
+  const verticalPan = useMemo(() => Gesture.Pan().activeOffsetY([-SPACING.xs, SPACING.xs]), []);
+
   return (
     <Screen
       header={
@@ -32,6 +37,7 @@ export function RouteEditorScreen() {
     >
       <ReorderableList
         data={layers}
+        panGesture={verticalPan}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => <StepRow layer={item} index={index} />}
         onReorder={({ from, to }) => drafts.editCard((card) => moveStep(card, from, to))}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { PhotoLayer } from '../../domain/card';
@@ -13,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
+import { ReorderHandle } from './ReorderHandle';
 import { StepActionsSheet } from './StepActionsSheet';
 import { StepPhoto } from './StepPhoto';
 
@@ -21,7 +21,6 @@ export function StepRow({ layer, index }: { layer: PhotoLayer; index: number }) 
   const { openSheet } = useRuntime().overlays;
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const startDrag = useReorderableDrag();
   const actions = useStepActions(layer, index);
   const { direction, instruction } = layer;
   const number = index + 1;
@@ -46,20 +45,10 @@ export function StepRow({ layer, index }: { layer: PhotoLayer; index: number }) 
         </View>
       </View>
       <View>
-        <IconButton
-          icon="reorder-three-outline"
-          label={t('route.reorder', { number })}
-          variant="plain"
-          color="textSecondary"
+        <ReorderHandle
+          stepNumber={number}
           isDisabled={actions.isOnlyStep}
-          accessibilityActions={[
-            { name: 'moveUp', label: t('canvas.actions.moveUp') },
-            { name: 'moveDown', label: t('canvas.actions.moveDown') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.moveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-          }
-          onPressIn={startDrag}
+          onMove={actions.moveBy}
         />
         <IconButton
           icon="ellipsis-horizontal"

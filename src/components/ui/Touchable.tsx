@@ -7,7 +7,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 const PRESSED_OPACITY = 0.65;
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'disabled'> {
-  onPress?(): void;
+  onPress(): void;
   isDisabled?: boolean;
   /** Accepts quick repeated taps, as Undo does. Any other control acts once on a double tap. */
   isRepeatable?: boolean;
@@ -28,7 +28,7 @@ export function Touchable({
     const now = performance.now();
     if (!isRepeatable && now - lastPressTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
     lastPressTimeRef.current = now;
-    onPress?.();
+    onPress();
   }
 
   return (
