@@ -12,6 +12,26 @@ const LOADING: EditedPhoto = { status: 'loading' };
 
 const EditedPhotoContext = createContext<EditedPhoto>(LOADING);
 
+/** Resizing blocks the JS thread, so it waits until the canvas is on screen. */
+export const RESIZE_DELAY_MS = 250;
+
+/** Keeps a meeting card's photo resized for its export, so that Preview opens sooner. */
+function usePreparedMeetingPhoto(isDecoded: boolean): void {
+  const { drafts, renderer } = useRuntime();
+  const layer = useStore(drafts.store, ({ history }) =>
+    history?.present.kind === 'meeting' ? history.present.layers[0] : null,
+  );
+  const layout = useStore(drafts.store, ({ history }) => history?.present.layout);
+
+  useEffect(() => {
+    if (!isDecoded || !layer || !layout) return;
+    // After a failure the export resizes the photo itself, and reports its own error.
+    const preparePhoto = () => void renderer.prepareMeetingPhoto(layer, layout).catch(() => null);
+    const timer = setTimeout(preparePhoto, RESIZE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isDecoded, layer, layout, renderer]);
+}
+
 /** Keeps the edited layer's photo decoded above the navigator, for the Editor, Crop and Preview. */
 export function EditedPhotoProvider({ children }: PropsWithChildren) {
   const { drafts, renderer } = useRuntime();
@@ -40,6 +60,7 @@ export function EditedPhotoProvider({ children }: PropsWithChildren) {
   }, [path, renderer]);
 
   const photo = decoded && decoded.path === path ? decoded.photo : LOADING;
+  usePreparedMeetingPhoto(photo.status === 'ready');
   return <EditedPhotoContext value={photo}>{children}</EditedPhotoContext>;
 }
 

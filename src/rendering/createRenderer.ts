@@ -1,17 +1,20 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { FULL_CROP, type Card, type PhotoLayer } from '../domain/card';
+import type { Card, CardLayout, PhotoLayer } from '../domain/card';
 import type { Size } from '../domain/geometry';
 import type { LanguageCode } from '../domain/language';
 import type { FileStore } from '../services/fileStore';
 import type { CardLabels } from './cardLabels';
+import { drawImage } from './drawImage';
 import { convertToJpeg, decodeImage } from './images';
 import { layoutCard } from './layout/layoutCard';
 import { fitMeetingPhoto } from './layout/layoutMeetingPhoto';
 import { layoutPhotoOnly } from './layout/layoutPhotoOnly';
+import { fitStepPhoto } from './layout/layoutSteps';
 import { layoutThumbnail } from './layout/layoutThumbnail';
 import { createPhotoCache, type PhotoLease } from './photoCache';
 import { rasterizeLayout } from './rasterizeLayout';
+import { createResizedPhotoCache } from './resizedPhotoCache';
 import type { Typography } from './typography';
 
 export interface ExportedImage extends Size {
@@ -23,6 +26,8 @@ export interface Renderer {
   typography: Typography;
   /** Decodes the photo at `path`. Exports and thumbnails use it while the lease is held. */
   acquirePhoto(path: string): Promise<PhotoLease>;
+  /** Resizes the photo of a meeting card ahead of its export, whose slowest part that is. */
+  prepareMeetingPhoto(layer: PhotoLayer, layout: CardLayout): Promise<void>;
   /** Rejects when any photo fails. An unreadable map image only removes the map panel. */
   renderExport(card: Card, labels: CardLabels): Promise<ExportedImage>;
   /** Returns a square JPEG of the annotated photo, `edgeLength` pixels wide. */
@@ -40,6 +45,7 @@ interface RendererDependencies {
 
 export function createRenderer({ files, typography }: RendererDependencies): Renderer {
   const photos = createPhotoCache(files);
+  const resizedPhotos = createResizedPhotoCache(photos);
 
   async function loadMapImage({ layout, place }: Card): Promise<SkImage | null> {
     if (layout === 'photoOnly' || !place?.mapImageUri) return null;
@@ -52,18 +58,13 @@ export function createRenderer({ files, typography }: RendererDependencies): Ren
   return {
     typography,
 
-    async acquirePhoto(path) {
-      const lease = await photos.acquirePhoto(path);
-      const photo = { width: lease.image.width(), height: lease.image.height(), crop: FULL_CROP };
-      try {
-        // Resizing is the slowest part of an export, and most cards show their photo uncropped.
-        lease.prepareCopy(fitMeetingPhoto(photo));
-      } catch (error) {
-        lease.release();
-        throw error;
-      }
-      return lease;
-    },
+    acquirePhoto: photos.acquirePhoto,
+
+    prepareMeetingPhoto: (layer, layout) =>
+      resizedPhotos.prepareCopy(
+        layer,
+        layout === 'photoOnly' ? layoutPhotoOnly([layer]) : fitMeetingPhoto(layer),
+      ),
 
     async renderExport(card, labels) {
       const mapImage = await loadMapImage(card);
@@ -72,8 +73,12 @@ export function createRenderer({ files, typography }: RendererDependencies): Ren
           card.layout === 'photoOnly'
             ? layoutPhotoOnly(card.layers)
             : layoutCard(card, { typography, labels }, mapImage !== null);
-        const { language } = labels;
-        const image = await rasterizeLayout(layout, { photos, typography, language, mapImage });
+        const image = await rasterizeLayout(layout, {
+          drawPhoto: resizedPhotos.drawPhoto,
+          typography,
+          language: labels.language,
+          mapImage,
+        });
         return { bytes: convertToJpeg(image), width: layout.width, height: layout.height };
       } finally {
         mapImage?.dispose();
@@ -81,8 +86,20 @@ export function createRenderer({ files, typography }: RendererDependencies): Ren
     },
 
     async renderThumbnail(layer, language, edgeLength) {
-      const resources = { photos, typography, language, mapImage: null };
-      return convertToJpeg(await rasterizeLayout(layoutThumbnail(layer, edgeLength), resources));
+      const { image, release } = await photos.acquirePhoto(layer.sourceUri);
+      try {
+        // Only a route step has a direction. Its copy spares the export a second decode.
+        if (layer.direction) await resizedPhotos.prepareCopy(layer, fitStepPhoto(layer));
+        const thumbnail = await rasterizeLayout(layoutThumbnail(layer, edgeLength), {
+          drawPhoto: (canvas, { crop }, rect) => drawImage(canvas, image, crop, rect),
+          typography,
+          language,
+          mapImage: null,
+        });
+        return convertToJpeg(thumbnail);
+      } finally {
+        release();
+      }
     },
   };
 }

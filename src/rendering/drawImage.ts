@@ -9,21 +9,18 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
-import { FULL_CROP, type Crop } from '../domain/card';
+import type { Crop } from '../domain/card';
 import { getCropRect } from '../domain/cropRect';
 import type { Rect, Size } from '../domain/geometry';
 import { createSurface } from './images';
 
 const BYTES_PER_PIXEL = 4;
 
-export function isFullCrop({ w, h }: Crop): boolean {
-  return w === 1 && h === 1;
-}
-
 /** Draws the `crop` of `image` into `destination`, without aliasing at any reduction. */
 export function drawImage(canvas: SkCanvas, image: SkImage, crop: Crop, destination: Rect): void {
   const hasSameSize = image.width() === destination.width && image.height() === destination.height;
-  if (hasSameSize && isFullCrop(crop)) return canvas.drawImage(image, destination.x, destination.y);
+  const isUncropped = crop.w === 1 && crop.h === 1;
+  if (hasSameSize && isUncropped) return canvas.drawImage(image, destination.x, destination.y);
 
   const source = getCropRect({ crop, width: image.width(), height: image.height() });
   // A shader, because drawImageRectOptions ignores mipmaps. The nearest mipmap level is sharper
@@ -50,13 +47,13 @@ export function drawImage(canvas: SkCanvas, image: SkImage, crop: Crop, destinat
 }
 
 /**
- * Returns an opaque `image` at `size`. Unlike a snapshot, the result is declared opaque, so Skia
- * draws it at that size by copying memory. The caller disposes it.
+ * Returns the `crop` of an opaque `image` at `size`. Unlike a snapshot, the result is declared
+ * opaque, so Skia draws it at that size by copying memory. The caller disposes it.
  */
-export function resizeImage(image: SkImage, size: Size): SkImage {
+export function resizeImage(image: SkImage, crop: Crop, size: Size): SkImage {
   const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
   const surface = createSurface(size);
-  drawImage(surface.getCanvas(), image, FULL_CROP, { x: 0, y: 0, ...size });
+  drawImage(surface.getCanvas(), image, crop, { x: 0, y: 0, ...size });
   const snapshot = surface.makeImageSnapshot();
   const pixels = snapshot.readPixels(0, 0, { ...info, alphaType: AlphaType.Unpremul });
   snapshot.dispose();

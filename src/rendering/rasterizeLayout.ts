@@ -1,17 +1,17 @@
 import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
-import { FULL_CROP } from '../domain/card';
+import { FULL_CROP, type PhotoLayer } from '../domain/card';
 import type { Rect } from '../domain/geometry';
 import type { LanguageCode } from '../domain/language';
 import { drawAnnotations } from './annotations/drawAnnotations';
-import { drawImage, isFullCrop } from './drawImage';
+import { drawImage } from './drawImage';
 import { createSurface } from './images';
 import type { BoxElement, Layout, LayoutElement, PhotoElement } from './layout/elements';
-import type { PhotoCache } from './photoCache';
 import type { Typography } from './typography';
 
 export interface DrawingResources {
-  photos: PhotoCache;
+  /** Draws the cropped photo of `layer` into `rect`, without its annotations. */
+  drawPhoto(canvas: SkCanvas, layer: PhotoLayer, rect: Rect): Promise<void> | void;
   typography: Typography;
   language: LanguageCode;
   mapImage: SkImage | null;
@@ -43,22 +43,16 @@ function drawQrModules(canvas: SkCanvas, modules: number[][], rect: Rect): void 
   paint.dispose();
 }
 
-async function drawPhoto(
+async function drawAnnotatedPhoto(
   canvas: SkCanvas,
   { layer, rect, radius }: PhotoElement,
-  { photos, typography, language }: DrawingResources,
+  { drawPhoto, typography, language }: DrawingResources,
 ): Promise<void> {
-  const lease = await photos.acquirePhoto(layer.sourceUri);
-  try {
-    canvas.save();
-    canvas.clipRRect(roundCorners(rect, radius), ClipOp.Intersect, true);
-    const copy = isFullCrop(layer.crop) ? lease.findCopy(rect) : null;
-    drawImage(canvas, copy ?? lease.image, layer.crop, rect);
-    drawAnnotations(canvas, layer, rect, { typography, language });
-    canvas.restore();
-  } finally {
-    lease.release();
-  }
+  canvas.save();
+  canvas.clipRRect(roundCorners(rect, radius), ClipOp.Intersect, true);
+  await drawPhoto(canvas, layer, rect);
+  drawAnnotations(canvas, layer, rect, { typography, language });
+  canvas.restore();
 }
 
 async function drawElement(
@@ -70,7 +64,7 @@ async function drawElement(
     case 'box':
       return drawBox(canvas, element);
     case 'photo':
-      return drawPhoto(canvas, element, resources);
+      return drawAnnotatedPhoto(canvas, element, resources);
     case 'qrCode':
       return drawQrModules(canvas, element.modules, element.rect);
     case 'map':

@@ -21,6 +21,8 @@ import { MAP_IMAGE_SIZE } from '../../services/places';
 import { loadTypography } from '../typography';
 
 const NOT_AN_IMAGE = Buffer.from('<html>Too many requests</html>');
+/** The type of the one object per photo that an export leaves in the renderer's cache. */
+const RESIZED_COPY = 'Image';
 const SMALL_SIZE = { width: 160, height: 120 };
 
 let typography;
@@ -157,7 +159,7 @@ describe('photo', () => {
 
     await expect(exportCard(route)).rejects.toThrow();
 
-    expect(listLiveObjects()).toEqual([]);
+    expect(listLiveObjects()).toEqual([RESIZED_COPY]);
   });
 });
 
@@ -187,7 +189,9 @@ describe('resources', () => {
 
     await exportCard(buildRoute(paths));
 
-    expect(liveObjectsAtRead).toEqual(paths.map(() => ['Surface']));
+    expect(liveObjectsAtRead).toEqual(
+      paths.map((_, index) => ['Surface', ...Array(index).fill(RESIZED_COPY)]),
+    );
   });
 
   test('a leased photo is not read again', async () => {
@@ -201,32 +205,7 @@ describe('resources', () => {
     lease.release();
   });
 
-  test.each([
-    ['an uncropped', { x: 0, y: 0, w: 1, h: 1 }],
-    ['a cropped', { x: 0.5, y: 0.5, w: 0.5, h: 0.5 }],
-  ])('a lease gives the same picture of %s photo', async (_, crop) => {
-    const gradient = paintImage(PHOTO_SHAPES.landscape, (x, y) => [x / 7, y / 5, (x * y) % 255]);
-    const card = buildCard({ title: 'Exit', layers: [buildLayer({ crop })] });
-    const { renderer, exportCard } = await setUpRenderer({
-      'photo.jpg': await gradient.jpeg().toBuffer(),
-    });
-    const expectedImage = await exportCard(card);
-    const listLiveObjects = trackSkiaObjects();
-    const lease = await renderer.acquirePhoto('photo.jpg');
-
-    const image = await exportCard(card);
-
-    lease.release();
-    // The copy is resampled at another origin, which changes the rounding of some pixels.
-    const [pixels, expectedPixels] = await Promise.all(
-      [image, expectedImage].map(({ bytes }) => sharp(bytes).raw().toBuffer()),
-    );
-    const error = pixels.reduce((sum, value, i) => sum + Math.abs(value - expectedPixels[i]), 0);
-    expect(error / pixels.length).toBeLessThan(0.1);
-    expect(listLiveObjects()).toEqual([]);
-  });
-
-  test.each(['card', 'photoOnly'])('layout %s disposes every Skia object', async (layout) => {
+  test.each(['card', 'photoOnly'])('layout %s keeps only the resized copy', async (layout) => {
     const annotations = ['arrow', 'circle', 'text', 'mosaic'].map((type) =>
       buildAnnotation({ type, text: type === 'text' ? 'Here' : null }),
     );
@@ -236,6 +215,37 @@ describe('resources', () => {
 
     await exportCard({ ...card, layout, layers: [buildLayer({ annotations, direction: 'left' })] });
 
-    expect(listLiveObjects()).toEqual([]);
+    expect(listLiveObjects()).toEqual([RESIZED_COPY]);
+  });
+});
+
+describe.each([
+  ['an uncropped', { x: 0, y: 0, w: 1, h: 1 }],
+  ['a cropped', { x: 0.13, y: 0.4, w: 0.51, h: 0.57 }],
+  ['a panoramic', { x: 0, y: 0.3, w: 1, h: 0.3 }],
+])('%s photo is exported identically, without its file,', (_, crop) => {
+  async function expectWarmExport(card, prepareRenderer) {
+    const gradient = paintImage(PHOTO_SHAPES.landscape, (x, y) => [x / 7, y / 5, (x * y) % 255]);
+    const contents = { 'photo.jpg': await gradient.jpeg().toBuffer() };
+    const expectedImage = await exportWithFiles(card, contents);
+    const { files, renderer, exportCard } = await setUpRenderer(contents);
+    await prepareRenderer(renderer);
+    await files.deletePath('photo.jpg');
+
+    expect(Buffer.compare((await exportCard(card)).bytes, expectedImage.bytes)).toBe(0);
+  }
+
+  test.each(['card', 'photoOnly'])('after preparation for layout %s', async (layout) => {
+    const layer = buildLayer({ crop });
+    await expectWarmExport(buildCard({ title: 'Exit', layout, layers: [layer] }), (renderer) =>
+      renderer.prepareMeetingPhoto(layer, layout),
+    );
+  });
+
+  test('after its thumbnail as a route step', async () => {
+    const layer = buildLayer({ crop, direction: 'left' });
+    await expectWarmExport(buildCard({ kind: 'route', layers: [layer, layer] }), (renderer) =>
+      renderer.renderThumbnail(layer, 'en', 256),
+    );
   });
 });

@@ -1,5 +1,6 @@
 import type { Direction, PhotoLayer } from '../../domain/card';
 import { getCropRect } from '../../domain/cropRect';
+import type { Size } from '../../domain/geometry';
 import { DIRECTION_ICONS } from '../../theme/icons';
 import { CARD_MARGIN, CARD_WIDTH, COLORS, PHOTO_RADIUS, TEXT_STYLES } from './cardStyle';
 import {
@@ -31,6 +32,11 @@ const PANORAMA_ASPECT_RATIO = 1.9;
 const DIRECTION_TILE = { size: 72, radius: 20, iconSize: 48, gap: 14 };
 const DOT = { size: 6, pitch: 16 };
 
+function getAspectRatio(layer: PhotoLayer): number {
+  const { width, height } = getCropRect(layer);
+  return width / height;
+}
+
 function layoutDirection(direction: Direction, width: number, context: LayoutContext): Block {
   const { size, radius, iconSize, gap } = DIRECTION_TILE;
   const isArrival = direction === 'arrive';
@@ -52,6 +58,12 @@ function layoutCaption(layer: PhotoLayer, width: number, context: LayoutContext)
   // Without a direction, the first line is level with the step number.
   if (!layer.direction) return padBlock(instruction, 0, 10, 0);
   return arrangeColumn([layoutDirection(layer.direction, width, context), instruction], 16);
+}
+
+/** Returns the photo's size in a captioned route of several steps, whatever the other steps are. */
+export function fitStepPhoto(layer: PhotoLayer): Size {
+  const isPanorama = getAspectRatio(layer) > PANORAMA_ASPECT_RATIO;
+  return fitPhoto(layer, isPanorama ? WIDE_PHOTO_BOUNDS : SIDE_PHOTO_BOUNDS);
 }
 
 function layoutWideStep(layer: PhotoLayer, context: LayoutContext): Block {
@@ -91,8 +103,7 @@ export function layoutSteps(layers: PhotoLayer[], context: LayoutContext): Block
   const maxSideAspectRatio = layers.length === 1 ? 1 : PANORAMA_ASPECT_RATIO;
 
   const steps = layers.map((layer, index) => {
-    const { width, height } = getCropRect(layer);
-    const isWide = !hasCaptions || width / height > maxSideAspectRatio;
+    const isWide = !hasCaptions || getAspectRatio(layer) > maxSideAspectRatio;
     const content = isWide ? layoutWideStep(layer, context) : layoutSideBySideStep(layer, context);
     const step = arrangeRow([layoutBadge(index + 1, context), content], COLUMN_GAP);
     const isLast = index === layers.length - 1;
