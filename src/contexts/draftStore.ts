@@ -14,6 +14,7 @@ import {
 } from '../domain/undoHistory';
 import { applyTemplateTitle } from '../i18n/applyTemplateTitle';
 import type { CardRepository } from '../storage/cardRepository';
+import { createFileCleanup } from '../storage/fileCleanup';
 import { createSaveQueue } from '../storage/saveQueue';
 
 export interface DraftState {
@@ -41,12 +42,19 @@ export function createDraftStore({ cards, getLanguage, onCardsChanged }: DraftSt
     editedLayerId: null,
     saveError: null,
   }));
-  const saveQueue = createSaveQueue(cards.saveCard, (saveError) => {
+  const saveQueue = createSaveQueue(cards, (saveError) => {
     store.setState({ saveError });
     onCardsChanged();
   });
 
   const getOpenCard = () => store.getState().history?.present;
+  const isCardOpen = (cardId: string) => getOpenCard()?.id === cardId;
+  const getLatestValue = (card: Card) => saveQueue.getUnsavedCard(card.id) ?? card;
+
+  const fileCleanup = createFileCleanup(
+    cards.removeUnusedFiles,
+    (cardId) => isCardOpen(cardId) || saveQueue.getUnsavedCard(cardId) !== undefined,
+  );
 
   function commitHistory(history: UndoHistory<Card>) {
     store.setState({ history });
@@ -70,18 +78,19 @@ export function createDraftStore({ cards, getLanguage, onCardsChanged }: DraftSt
     });
   }
 
-  /** Returns the card's latest value, whether or not it has been stored. */
-  async function loadCard(cardId: string): Promise<Card> {
-    const card = saveQueue.getUnsavedCard(cardId) ?? (await cards.loadCard(cardId));
-    // A change can be queued while the rows are being read.
-    return saveQueue.getUnsavedCard(cardId) ?? card;
-  }
-
   /** Applies a change that is not an edit, such as a star: no undo step and no new `updatedAt`. */
   async function amendCard(cardId: string, amend: (card: Card) => Card) {
+    const loadedCard = isCardOpen(cardId) ? null : await saveQueue.loadCard(cardId);
+    // The card can be opened or changed while it is being loaded.
     const { history } = store.getState();
     if (history?.present.id === cardId) await commitHistory(mapHistory(history, amend));
-    else await saveQueue.enqueueCard(amend(await loadCard(cardId)));
+    else if (loadedCard) await saveQueue.enqueueCard(amend(getLatestValue(loadedCard)));
+  }
+
+  /** Tries to save every unsaved card. Never rejects; the outcome is in `saveError`. */
+  async function flushCards() {
+    await saveQueue.flushCards();
+    await fileCleanup.runCleanups();
   }
 
   /** Ends the undo history, and with it the need for replaced photos and map images. */
@@ -89,15 +98,14 @@ export function createDraftStore({ cards, getLanguage, onCardsChanged }: DraftSt
     const cardId = getOpenCard()?.id;
     if (!cardId) return;
     store.setState({ history: null, editedLayerId: null });
-    await saveQueue.flushCards();
-    const isInUse = getOpenCard()?.id === cardId || saveQueue.getUnsavedCard(cardId);
-    if (!isInUse) await cards.removeUnusedFiles(cardId);
+    fileCleanup.requestCleanup(cardId);
+    await flushCards();
   }
 
   function openCard(card: Card) {
     void closeCard();
     const editedLayerId = card.kind === 'meeting' ? card.layers[0].id : null;
-    store.setState({ history: createHistory(card), editedLayerId });
+    store.setState({ history: createHistory(getLatestValue(card)), editedLayerId });
   }
 
   function openNewCard(card: Card) {
@@ -107,16 +115,17 @@ export function createDraftStore({ cards, getLanguage, onCardsChanged }: DraftSt
   }
 
   async function deleteCard(cardId: string) {
-    saveQueue.discardCard(cardId);
-    await cards.deleteCard(cardId);
+    // A further edit of the open card would store it again, without its files.
+    if (isCardOpen(cardId)) void closeCard();
+    await saveQueue.deleteCard(cardId);
     // The freed space may let other unsaved cards be stored.
-    await saveQueue.flushCards();
+    await flushCards();
   }
 
   return {
     store,
     getOpenCard,
-    loadCard,
+    loadCard: saveQueue.loadCard,
     openCard,
     openNewCard,
     closeCard,
@@ -125,7 +134,8 @@ export function createDraftStore({ cards, getLanguage, onCardsChanged }: DraftSt
     deleteCard,
     undoEdit: () => changeHistory(undoChange),
     redoEdit: () => changeHistory(redoChange),
-    flushCards: saveQueue.flushCards,
+    flushCards,
+    retainFiles: fileCleanup.retainFiles,
     setEditedLayer: (editedLayerId: string | null) => store.setState({ editedLayerId }),
   };
 }

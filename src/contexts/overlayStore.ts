@@ -26,6 +26,7 @@ export function createOverlayStore() {
     progressMessage: null,
   }));
   let sheetCount = 0;
+  let runningOperationCount = 0;
 
   return {
     store,
@@ -37,11 +38,13 @@ export function createOverlayStore() {
     showToast: (toast: Toast) => store.setState({ toast }),
     hideToast: () => store.setState({ toast: null }),
     async runWithProgress<Result>(progressMessage: string, operation: () => Promise<Result>) {
+      runningOperationCount += 1;
       store.setState({ progressMessage });
       try {
         return await operation();
       } finally {
-        store.setState({ progressMessage: null });
+        runningOperationCount -= 1;
+        if (runningOperationCount === 0) store.setState({ progressMessage: null });
       }
     },
   };

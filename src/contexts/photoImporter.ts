@@ -9,6 +9,9 @@ import type { CardRepository } from '../storage/cardRepository';
 import { importPhoto } from '../storage/importPhoto';
 import type { DraftStore } from './draftStore';
 
+type NewCardTarget = Extract<PhotoTarget, { type: 'newCard' }>;
+type PhotoList = [StoredPhoto, ...StoredPhoto[]];
+
 export interface ImportResult {
   /** The open card that received the photos; `null` when none could be imported. */
   card: Card | null;
@@ -39,50 +42,46 @@ export function createPhotoImporter(
     return { photos, errors };
   }
 
-  async function importNewCard(
-    { kind, templateId }: Extract<PhotoTarget, { type: 'newCard' }>,
-    uris: string[],
-  ): Promise<ImportResult> {
-    const id = createId();
-    const { photos, errors } = await storePhotos(id, uris);
-    const [firstLayer, ...otherLayers] = photos.map((photo) =>
-      createLayer(createId(), photo, kind),
-    );
-    if (!firstLayer) {
-      await cards.removeUnusedFiles(id);
-      return { card: null, errors };
-    }
-    const createdAt = new Date().toISOString();
-    const card = createCard({ id, kind, templateId, createdAt, layers: [firstLayer] });
-    drafts.openNewCard(addSteps(card, otherLayers));
-    return { card, errors };
+  function addPhotos(card: Card, photos: StoredPhoto[]) {
+    const layers = photos.map((photo) => createLayer(createId(), photo, card.kind));
+    return addSteps(card, layers);
   }
 
-  async function importIntoCard(
-    target: Exclude<PhotoTarget, { type: 'newCard' }>,
-    uris: string[],
-  ): Promise<ImportResult> {
-    const openCard = drafts.getOpenCard();
-    // The card is closed when Android ended the process while the picker was open.
-    const card = openCard?.id === target.cardId ? openCard : await drafts.loadCard(target.cardId);
-    const { photos, errors } = await storePhotos(card.id, uris);
-    const [firstPhoto] = photos;
+  function openNewCard(id: string, target: NewCardTarget, photos: PhotoList) {
+    const { kind, templateId } = target;
+    const [firstPhoto, ...otherPhotos] = photos;
+    const layers: Card['layers'] = [createLayer(createId(), firstPhoto, kind)];
+    const card = createCard({ id, kind, templateId, layers, createdAt: new Date().toISOString() });
+    drafts.openNewCard(addPhotos(card, otherPhotos));
+  }
+
+  async function editTargetCard(target: Exclude<PhotoTarget, NewCardTarget>, photos: PhotoList) {
+    // The user can leave the card during the import, and Android can end the process while the
+    // picker is open.
+    if (drafts.getOpenCard()?.id !== target.cardId) {
+      drafts.openCard(await drafts.loadCard(target.cardId));
+    }
+    drafts.editCard((card) =>
+      target.type === 'newSteps'
+        ? addPhotos(card, photos)
+        : updateLayer(card, target.layerId, (layer) => replacePhoto(layer, photos[0])),
+    );
+  }
+
+  async function importPhotos(cardId: string, target: PhotoTarget, uris: string[]) {
+    const { photos, errors } = await storePhotos(cardId, uris);
+    const [firstPhoto, ...otherPhotos] = photos;
     if (!firstPhoto) return { card: null, errors };
 
-    if (card !== openCard) drafts.openCard(card);
-    if (target.type === 'newSteps') {
-      const layers = photos.map((photo) => createLayer(createId(), photo, card.kind));
-      drafts.editCard((current) => addSteps(current, layers));
-    } else {
-      drafts.editCard((current) =>
-        updateLayer(current, target.layerId, (layer) => replacePhoto(layer, firstPhoto)),
-      );
-    }
-    return { card, errors };
+    if (target.type === 'newCard') openNewCard(cardId, target, [firstPhoto, ...otherPhotos]);
+    else await editTargetCard(target, [firstPhoto, ...otherPhotos]);
+    return { card: drafts.getOpenCard() ?? null, errors };
   }
 
-  return (target: PhotoTarget, uris: string[]) =>
-    mutex.runExclusive(() =>
-      target.type === 'newCard' ? importNewCard(target, uris) : importIntoCard(target, uris),
+  return (target: PhotoTarget, uris: string[]): Promise<ImportResult> => {
+    const cardId = target.type === 'newCard' ? createId() : target.cardId;
+    return mutex.runExclusive(() =>
+      drafts.retainFiles(cardId, () => importPhotos(cardId, target, uris)),
     );
+  };
 }

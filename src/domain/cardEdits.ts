@@ -28,10 +28,12 @@ export function insertTextLine(card: Card, field: CardTextField, line: string): 
   return setTextField(card, field, field === 'note' && card.note ? `${card.note}\n${line}` : line);
 }
 
-/** Returns `card` unchanged unless `layers` has 1 to `MAX_STEP_COUNT` entries. */
+const getLayerLimit = ({ kind }: Card) => (kind === 'route' ? MAX_STEP_COUNT : 1);
+
+/** Returns `card` unchanged when `layers` is empty or has more entries than its kind allows. */
 export function setLayers(card: Card, layers: PhotoLayer[]): Card {
   const [firstLayer, ...otherLayers] = layers;
-  if (!firstLayer || layers.length > MAX_STEP_COUNT) return card;
+  if (!firstLayer || layers.length > getLayerLimit(card)) return card;
   return { ...card, layers: [firstLayer, ...otherLayers] };
 }
 
@@ -56,7 +58,7 @@ export function updateLayer(
 }
 
 export function addSteps(card: Card, layers: PhotoLayer[]): Card {
-  return setLayers(card, [...card.layers, ...layers].slice(0, MAX_STEP_COUNT));
+  return setLayers(card, [...card.layers, ...layers].slice(0, getLayerLimit(card)));
 }
 
 export function removeStep(card: Card, layerId: string): Card {
@@ -67,7 +69,7 @@ export function removeStep(card: Card, layerId: string): Card {
 }
 
 export function moveStep(card: Card, fromIndex: number, toIndex: number): Card {
-  if (!card.layers[toIndex]) return card;
+  if (!card.layers[fromIndex] || !card.layers[toIndex]) return card;
   const layers = [...card.layers];
   layers.splice(toIndex, 0, ...layers.splice(fromIndex, 1));
   return setLayers(card, layers);

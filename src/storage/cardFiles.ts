@@ -16,7 +16,7 @@ export interface CardFiles {
   listPendingCleanups(): Promise<string[]>;
 }
 
-const getCardDirectory = (cardId: string) => `cards/${cardId}`;
+export const getCardDirectory = (cardId: string) => `cards/${cardId}`;
 
 export function scheduleFileCleanup(sql: SqlDatabase, cardId: string): Promise<unknown> {
   return sql.runAsync('INSERT OR IGNORE INTO pendingFileCleanups VALUES (?)', [cardId]);

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { placeSchema, type Place } from '../domain/card';
 import { foldText } from '../domain/text';
 import type { SqlDatabase, SqlValue } from '../services/sqlDatabase';
+import { toSqlText } from './database';
 
 export const CARD_PAGE_SIZE = 30;
 const RECENT_PLACE_COUNT = 5;
@@ -39,7 +40,7 @@ export async function selectCardSummaries(
 ): Promise<CardSummary[]> {
   const words = foldText(filter.query).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORD_COUNT);
   const conditions = words.map(() => 'instr(searchText, ?) > 0');
-  const parameters: SqlValue[] = [...words];
+  const parameters: SqlValue[] = words.map(toSqlText);
   if (filter.isFavoritesOnly) conditions.push('isFavorite = 1');
   if (lastSummary) {
     conditions.push('(updatedAt, id) < (?, ?)');

@@ -5,7 +5,13 @@ import type { Card, PhotoLayer, Place } from '../domain/card';
 import { getPhotoAppearance } from '../domain/cardEdits';
 import { copyCard } from '../domain/copyCard';
 import type { Services } from '../services';
-import { createCardFiles, scheduleFileCleanup, type CardFiles } from './cardFiles';
+import { StorageFullError } from '../services/fileStore';
+import {
+  createCardFiles,
+  getCardDirectory,
+  scheduleFileCleanup,
+  type CardFiles,
+} from './cardFiles';
 import {
   selectCardSummaries,
   selectRecentPlaces,
@@ -47,22 +53,55 @@ export function createCardRepository(
     return bytes ? cardFiles.addFile(card.id, bytes, 'jpg') : '';
   }
 
-  async function saveCard(card: Card) {
-    const previous = await database.read((sql) => selectCard(sql, card.id));
-    const isThumbnailCurrent =
-      previous?.thumbnailUri &&
-      dequal(getPhotoAppearance(previous.card.layers[0]), getPhotoAppearance(card.layers[0]));
-    const thumbnailUri = isThumbnailCurrent ? previous.thumbnailUri : await addThumbnail(card);
-    await database.write(async (sql) => {
+  /** A thumbnail that cannot be deleted now is left to the card's scheduled cleanup. */
+  async function deleteThumbnail(path: string | undefined) {
+    if (path) await files.deletePath(path).catch(() => undefined);
+  }
+
+  /** Saving replaces invalid rows, so they count as no previous value. */
+  async function selectPreviousValue(cardId: string) {
+    try {
+      return await database.read((sql) => selectCard(sql, cardId));
+    } catch (error) {
+      if (error instanceof UnreadableCardError) return null;
+      throw error;
+    }
+  }
+
+  function writeCardRows(card: Card, thumbnailUri: string) {
+    return database.write(async (sql) => {
       await replaceCardRows(sql, { card, thumbnailUri });
       await scheduleFileCleanup(sql, card.id);
     });
   }
 
+  async function saveCard(card: Card) {
+    const previous = await selectPreviousValue(card.id);
+    const isThumbnailCurrent =
+      previous?.thumbnailUri &&
+      dequal(getPhotoAppearance(previous.card.layers[0]), getPhotoAppearance(card.layers[0]));
+    if (isThumbnailCurrent) return writeCardRows(card, previous.thumbnailUri);
+
+    const thumbnailUri = await addThumbnail(card);
+    try {
+      await writeCardRows(card, thumbnailUri);
+    } catch (error) {
+      await deleteThumbnail(thumbnailUri);
+      throw error;
+    }
+    await deleteThumbnail(previous?.thumbnailUri);
+  }
+
   async function loadCard(cardId: string) {
     const stored = await database.read((sql) => selectCard(sql, cardId));
     if (!stored) throw new UnreadableCardError(`No card has cardId "${cardId}".`);
-    return stored.card;
+    const { card } = stored;
+    if (!card.place?.mapImageUri) return card;
+    // Without `mapImageUri`, Preview reports the missing map and offers to download it again.
+    const paths = await files.listFiles(getCardDirectory(cardId));
+    return paths.includes(card.place.mapImageUri)
+      ? card
+      : { ...card, place: { ...card.place, mapImageUri: null } };
   }
 
   async function duplicateCard(card: Card) {
@@ -80,10 +119,17 @@ export function createCardRepository(
   }
 
   async function deleteCard(cardId: string) {
-    await database.write(async (sql) => {
-      await deleteCardRows(sql, cardId);
-      await scheduleFileCleanup(sql, cardId);
-    });
+    try {
+      await database.write(async (sql) => {
+        await deleteCardRows(sql, cardId);
+        await scheduleFileCleanup(sql, cardId);
+      });
+    } catch (error) {
+      if (!(error instanceof StorageFullError)) throw error;
+      // Even a DELETE needs space for SQLite's journal, which only the card's files can provide.
+      await files.deletePath(getCardDirectory(cardId));
+      await database.write((sql) => deleteCardRows(sql, cardId));
+    }
     await removeUnusedFiles(cardId);
   }
 

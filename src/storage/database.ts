@@ -56,6 +56,17 @@ export async function prepareDatabase(sql: SqlDatabase): Promise<Database> {
   };
 }
 
+/**
+ * Replaces NUL and lone surrogates with U+FFFD. iOS ends a bound string at its first NUL, and a lone
+ * surrogate has no UTF-8 encoding.
+ */
+export function toSqlText(text: string): string {
+  // With the `u` flag, Babel's output also matches the character before a lone low surrogate.
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g, (match) =>
+    match.length === 2 ? match : '\uFFFD',
+  );
+}
+
 /** Inserts `rows` with one statement. `table` and the keys of the rows must not be user input. */
 export async function insertRows(
   sql: SqlDatabase,
@@ -67,8 +78,9 @@ export async function insertRows(
   const columns = Object.keys(firstRow);
   const columnList = columns.map((column) => `"${column}"`).join(', ');
   const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  const values = rows.flatMap((row) => columns.map((column) => row[column] ?? null));
   await sql.runAsync(
     `INSERT INTO ${table} (${columnList}) VALUES ${rows.map(() => placeholders).join(', ')}`,
-    rows.flatMap((row) => columns.map((column) => row[column] ?? null)),
+    values.map((value) => (typeof value === 'string' ? toSqlText(value) : value)),
   );
 }

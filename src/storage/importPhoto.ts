@@ -40,10 +40,9 @@ async function convertPhoto(incomingFiles: IncomingFiles, uri: string): Promise<
 
   const format = OPAQUE_TYPES.includes(source.type) ? 'jpeg' : 'png';
   const converted = await incomingFiles.convertImage(uri, { maxEdge: MAX_EDGE, format });
-  const bytes = format === 'png' ? flattenToJpeg(converted) : converted;
   // Android does not report a failed encode, so the output is checked too.
-  const { width, height } = requireImageHeader(bytes);
-  return { bytes, width, height };
+  const { width, height } = requireImageHeader(converted);
+  return { bytes: format === 'png' ? flattenToJpeg(converted) : converted, width, height };
 }
 
 /** Converts an incoming file to an upright JPEG without metadata, and deletes the incoming file. */

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Card } from '../domain/card';
+import type { CardRepository } from './cardRepository';
 
 /** Saves the latest value of each card. A card whose save failed stays in memory until it succeeds. */
 export interface SaveQueue {
@@ -8,21 +9,26 @@ export interface SaveQueue {
   /** Tries every unsaved card. Never rejects; the outcome goes to `onSettled`. */
   flushCards(): Promise<void>;
   getUnsavedCard(cardId: string): Card | undefined;
-  discardCard(cardId: string): void;
+  /** Returns the card's latest value, whether or not it has been stored. */
+  loadCard(cardId: string): Promise<Card>;
+  /** Deletes the stored card, then its unsaved value, so that a failed deletion loses no edit. */
+  deleteCard(cardId: string): Promise<void>;
 }
 
 export function createSaveQueue(
-  saveCard: (card: Card) => Promise<void>,
+  cards: CardRepository,
   onSettled: (error: unknown) => void,
 ): SaveQueue {
   const unsavedCards = new Map<string, Card>();
   const mutex = new Mutex();
+  let queuedFlush: Promise<void> | null = null;
 
   async function saveUnsavedCards() {
+    queuedFlush = null;
     let saveError: unknown = null;
     for (const card of unsavedCards.values()) {
       try {
-        await saveCard(card);
+        await cards.saveCard(card);
         // An edit made during the save has queued another flush.
         if (unsavedCards.get(card.id) === card) unsavedCards.delete(card.id);
       } catch (error) {
@@ -32,7 +38,11 @@ export function createSaveQueue(
     onSettled(saveError);
   }
 
-  const flushCards = () => mutex.runExclusive(saveUnsavedCards);
+  /** Calls share a flush that has not started, so a burst of edits retries a failing save once. */
+  function flushCards() {
+    queuedFlush ??= mutex.runExclusive(saveUnsavedCards);
+    return queuedFlush;
+  }
 
   return {
     flushCards,
@@ -41,6 +51,12 @@ export function createSaveQueue(
       return flushCards();
     },
     getUnsavedCard: (cardId) => unsavedCards.get(cardId),
-    discardCard: (cardId) => void unsavedCards.delete(cardId),
+    loadCard: (cardId) =>
+      mutex.runExclusive(() => unsavedCards.get(cardId) ?? cards.loadCard(cardId)),
+    deleteCard: (cardId) =>
+      mutex.runExclusive(async () => {
+        await cards.deleteCard(cardId);
+        unsavedCards.delete(cardId);
+      }),
   };
 }
