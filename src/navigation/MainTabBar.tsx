@@ -36,6 +36,8 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps) {
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             isRepeatable
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
@@ -52,7 +54,7 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              allowFontScaling={false}
             >
               {t(labelKey)}
             </AppText>

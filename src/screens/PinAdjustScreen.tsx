@@ -12,7 +12,7 @@ import { headerStyles } from '../components/ui/ScreenHeader';
 import { ToastHost } from '../components/ui/ToastHost';
 import { usePinAdjustment } from '../hooks/usePinAdjustment';
 import type { ScreenProps } from '../navigation/routes';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/themedStyles';
 
 export function PinAdjustScreen({ navigation, route }: ScreenProps<'PinAdjust'>) {
@@ -45,7 +45,13 @@ export function PinAdjustScreen({ navigation, route }: ScreenProps<'PinAdjust'>)
             />
             <View style={styles.hintArea}>
               {pin.isMapAvailable && (
-                <AppText variant="captionStrong" color="textInverse" isCentered style={styles.hint}>
+                <AppText
+                  variant="captionStrong"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+                  color="textInverse"
+                  isCentered
+                  style={styles.hint}
+                >
                   {t('pin.dragHint')}
                 </AppText>
               )}

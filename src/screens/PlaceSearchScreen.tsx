@@ -9,6 +9,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollingContent } from '../components/ui/ScrollingContent';
 import { SearchField } from '../components/ui/SearchField';
 import type { PinStart } from '../domain/pinStart';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { useRecentPlaces, useSearchOrigin } from '../hooks/useSearchOrigin';
 import type { ScreenProps } from '../navigation/routes';
@@ -16,6 +17,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(route.params?.query ?? '');
+  const hasLargeText = useHasLargeText();
   const origin = useSearchOrigin();
   const recentPlaces = useRecentPlaces();
   const search = usePlaceSearch(query, origin);
@@ -29,6 +31,10 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     navigation.navigate('PinAdjust', { start });
   }
 
+  const shortcuts = <PlaceShortcuts origin={origin} onChoose={adjustPin} />;
+  // With large text the shortcuts are stacked, and would push the results behind the keyboard.
+  const areShortcutsFirst = !hasLargeText || query === '';
+
   return (
     <Screen header={<ScreenHeader title={t('place.searchTitle')} />}>
       <ScrollingContent>
@@ -38,13 +44,14 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
           isLoading={isLoading}
           onChange={setQuery}
         />
-        <PlaceShortcuts origin={origin} onChoose={adjustPin} />
+        {areShortcutsFirst && shortcuts}
         {!(showsRecentPlaces && search.status === 'idle') && (
           <PlaceSearchOutcome search={search} origin={origin} onChoose={adjustPin} />
         )}
         {showsRecentPlaces && (
           <RecentPlaces places={recentPlaces} origin={origin} onChoose={adjustPin} />
         )}
+        {!areShortcutsFirst && shortcuts}
       </ScrollingContent>
     </Screen>
   );

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ExportButtons } from '../components/preview/ExportButtons';
 import { ExportView } from '../components/preview/ExportView';
 import { PreviewNotices } from '../components/preview/PreviewNotices';
-import { AdaptiveRow } from '../components/ui/AdaptiveRow';
-import { Button } from '../components/ui/Button';
 import { FavoriteButton } from '../components/ui/FavoriteButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -19,8 +18,7 @@ export function PreviewScreen() {
   const { t } = useTranslation();
   const card = useOpenCard();
   const cardExport = useCardExport(card);
-  const { share, save, copyDetails, setLayout, toggleFavorite } = usePreviewActions(card);
-  const hasFailed = cardExport.error !== null;
+  const actions = usePreviewActions(card);
 
   return (
     <Screen
@@ -31,38 +29,12 @@ export function PreviewScreen() {
             <FavoriteButton
               isFavorite={card.isFavorite}
               variant="filled"
-              onToggle={toggleFavorite}
+              onToggle={actions.toggleFavorite}
             />
           }
         />
       }
-      footer={
-        <>
-          <Button
-            label={t('preview.share')}
-            icon="share-outline"
-            isDisabled={hasFailed}
-            isLoading={share.isRunning}
-            onPress={share.run}
-          />
-          <AdaptiveRow>
-            <Button
-              label={t('preview.save')}
-              icon="download-outline"
-              variant="secondary"
-              isDisabled={hasFailed}
-              isLoading={save.isRunning}
-              onPress={save.run}
-            />
-            <Button
-              label={t('preview.copyDetails')}
-              icon="link-outline"
-              variant="secondary"
-              onPress={copyDetails.run}
-            />
-          </AdaptiveRow>
-        </>
-      }
+      footer={<ExportButtons actions={actions} hasExportFailed={cardExport.error !== null} />}
     >
       <ScrollView
         style={styles.options}
@@ -73,7 +45,7 @@ export function PreviewScreen() {
           values={CARD_LAYOUTS}
           selectedValue={card.layout}
           getLabel={(layout) => t(`layout.${layout}`)}
-          onSelect={setLayout}
+          onSelect={actions.setLayout}
         />
         <PreviewNotices card={card} />
       </ScrollView>
@@ -83,6 +55,6 @@ export function PreviewScreen() {
 }
 
 const styles = StyleSheet.create({
-  options: { flexGrow: 0, maxHeight: '55%' },
+  options: { flexGrow: 0, maxHeight: '60%' },
   optionsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

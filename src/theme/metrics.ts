@@ -7,6 +7,9 @@ export const DISABLED_OPACITY = 0.45;
 export const FLOATING_SHADOW = '0 6px 16px rgba(20, 17, 15, 0.18)';
 export const TRANSITION_DURATION_MS = 180;
 
+/** The largest system text scale that applies. As in the systems' own apps, body text grows most. */
+export const MAX_FONT_SCALE = { body: 2, heading: 1.5, bar: 1.3 } as const;
+
 export const TEXT_STYLES = {
   pageTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 35, letterSpacing: -0.4 },
   sheetTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 20, lineHeight: 27 },

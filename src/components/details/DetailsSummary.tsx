@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { findTemplate } from '../../domain/templates';
 import { useOpenCard } from '../../hooks/useDraft';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -34,12 +34,18 @@ export function DetailsSummary() {
       <View style={styles.text}>
         <AppText
           variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           color={card.title ? 'textPrimary' : 'accent'}
           numberOfLines={1}
         >
           {title}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="secondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          color="textSecondary"
+          numberOfLines={1}
+        >
           {subtitle}
         </AppText>
       </View>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUndoControls } from '../../hooks/useUndoControls';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonAction } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -17,11 +17,12 @@ export function EditorHeader({ title, action }: { title?: string; action: Button
   const { goBack } = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { canUndo, canRedo, undoEdit, redoEdit } = useUndoControls();
+  const hasSpareWidth = width / fontScale >= MIN_WIDTH_WITH_TITLE;
   return (
-    <View style={[headerStyles.bar, useHasLargeText() && headerStyles.wrappingBar]}>
+    <View style={[headerStyles.bar, !hasSpareWidth && styles.narrowBar]}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
       <View style={headerStyles.title}>
-        {title && width / fontScale >= MIN_WIDTH_WITH_TITLE && (
+        {title && hasSpareWidth && (
           <AppText role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </AppText>
@@ -45,3 +46,5 @@ export function EditorHeader({ title, action }: { title?: string; action: Button
     </View>
   );
 }
+
+const styles = StyleSheet.create({ narrowBar: { gap: SPACING.xs, paddingHorizontal: SPACING.md } });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { IconName } from '../../theme/icons';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { TextButton } from '../ui/TextButton';
+import { IconButton } from '../ui/IconButton';
 
 interface EditorHintProps {
   icon: IconName;
@@ -22,10 +22,15 @@ export function EditorHint({ icon, message, onDismiss }: EditorHintProps) {
   return (
     <View style={[styles.hint, { backgroundColor: usePalette().surfaceInverse }]}>
       <Icon name={icon} size={20} color="accentInverse" />
-      <AppText variant="caption" color="textInverse" style={styles.message}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        color="textInverse"
+        style={styles.message}
+      >
         {message}
       </AppText>
-      <TextButton label={t('common.gotIt')} color="accentInverse" onPress={onDismiss} />
+      <IconButton icon="close" label={t('common.gotIt')} variant="inverse" onPress={onDismiss} />
     </View>
   );
 }
@@ -37,7 +42,7 @@ const styles = StyleSheet.create({
     gap: 10,
     marginHorizontal: SPACING.md,
     marginVertical: SPACING.sm,
-    paddingHorizontal: SPACING.md + 2,
+    paddingLeft: SPACING.md,
     borderRadius: RADIUS.row,
   },
   message: { flex: 1, paddingVertical: SPACING.sm },

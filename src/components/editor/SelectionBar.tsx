@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { getThickness, setThickness } from '../../domain/annotations/thickness';
 import type { Annotation, PhotoLayer } from '../../domain/card';
-import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/metrics';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';
 import { ColorSwatches } from '../ui/ColorSwatches';
@@ -37,7 +37,11 @@ export function SelectionBar({
     return (
       <Touchable onPress={onDelete} style={[styles.bar, styles.deleteOnlyBar]}>
         <Icon name="trash-outline" size={20} color="danger" />
-        <AppText variant="secondaryStrong" color="danger">
+        <AppText
+          variant="secondaryStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          color="danger"
+        >
           {t('common.delete')}
         </AppText>
       </Touchable>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -60,7 +60,13 @@ export function ToolButton({ name, icon, badge, isLoading = false, isDisabled, o
           </View>
         )}
       </View>
-      <AppText variant="caption" color="textSecondary" isCentered style={styles.label}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        color="textSecondary"
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -26,8 +26,10 @@ export function CardList({ list, header, emptyState }: CardListProps) {
   const placeholders = {
     pending: <CardListSkeleton />,
     success: (
-      <View style={styles.emptyArea}>
+      <View style={styles.growing}>
+        <View style={styles.spacer} />
         <EmptyState {...emptyState} />
+        <View style={styles.growing} />
       </View>
     ),
     error: (
@@ -56,15 +58,15 @@ export function CardList({ list, header, emptyState }: CardListProps) {
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[contentPadding, styles.content]}
+      contentContainerStyle={[contentPadding, styles.growing]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
   // The cap keeps the message above the keyboard during a search.
-  emptyArea: { flexGrow: 1, maxHeight: 420, justifyContent: 'center' },
+  spacer: { flexGrow: 1, maxHeight: 96 },
   header: { gap: SPACING.sm, paddingBottom: SPACING.md },
   row: { paddingBottom: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { useCameraCapture } from '../../hooks/useCameraCapture';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { MAX_FONT_SCALE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
@@ -33,7 +34,13 @@ export function CameraCapture({ capture, onOpenLibrary }: CameraCaptureProps) {
   const header = (
     <View style={headerStyles.bar}>
       <IconButton icon="close" label={t('common.close')} variant="inverse" onPress={goBack} />
-      <AppText variant="secondaryStrong" color="textInverse" isCentered style={headerStyles.title}>
+      <AppText
+        variant="secondaryStrong"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        color="textInverse"
+        isCentered
+        style={headerStyles.title}
+      >
         {capturedUri ? '' : t('camera.hint')}
       </AppText>
       {!capturedUri && (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';
 import { Group } from '../ui/Group';
@@ -20,7 +20,12 @@ export function PrivacyGroup() {
         title={t('settings.stripMetadata')}
         trailing={
           <View style={styles.badge}>
-            <AppText variant="captionStrong" color="success" maxFontSizeMultiplier={1.3} isCentered>
+            <AppText
+              variant="captionStrong"
+              color="success"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              isCentered
+            >
               {t('settings.alwaysOn')}
             </AppText>
           </View>

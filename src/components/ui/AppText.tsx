@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_STYLES } from '../../theme/metrics';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
 
@@ -20,7 +20,9 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={
+        textProps.role === 'heading' ? MAX_FONT_SCALE.heading : MAX_FONT_SCALE.body
+      }
       {...textProps}
       style={[
         TEXT_STYLES[variant],

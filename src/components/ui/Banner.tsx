@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { IconName } from '../../theme/icons';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -23,7 +23,9 @@ export function Banner({ icon, message, tone = 'accent', action }: BannerProps) 
     <View style={[styles.banner, { backgroundColor }]}>
       <View style={styles.message}>
         <Icon name={icon} size={20} color={tone} />
-        <AppText variant="secondary">{message}</AppText>
+        <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
+          {message}
+        </AppText>
       </View>
       {action && (
         <Button {...action} isCompact variant={tone === 'danger' ? 'danger' : 'primary'} />

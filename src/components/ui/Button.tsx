@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -52,7 +52,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <AppText variant="bodyStrong" color={content} isCentered>
+      <AppText
+        variant="bodyStrong"
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.bar : MAX_FONT_SCALE.heading}
+        color={content}
+        isCentered
+      >
         {label}
       </AppText>
     </Touchable>

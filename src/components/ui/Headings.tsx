@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 
 export const APP_NAME = 'Meetmark';
@@ -21,7 +21,7 @@ export function PageHeading({ caption, title, leading, trailing }: PageHeadingPr
         <AppText variant="secondary" color="textSecondary">
           {caption}
         </AppText>
-        <AppText role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="pageTitle" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
           {title}
         </AppText>
       </View>

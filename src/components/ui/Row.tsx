@@ -35,7 +35,8 @@ export function Row(props: RowProps) {
 
   const content = (
     <>
-      {leading}
+      {/* Large text needs the width of the decorative icon. */}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

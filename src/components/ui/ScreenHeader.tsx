@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -25,7 +25,13 @@ export function ScreenHeader({ title, isCancelable = false, trailing }: ScreenHe
         label={t(isCancelable ? 'common.close' : 'common.back')}
         onPress={goBack}
       />
-      <AppText role="heading" variant="heading" isCentered style={headerStyles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        isCentered
+        style={headerStyles.title}
+      >
         {title}
       </AppText>
       <View style={{ width: MIN_TOUCH_SIZE }}>{trailing}</View>
@@ -41,6 +47,5 @@ export const headerStyles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  wrappingBar: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   title: { flex: 1 },
 });

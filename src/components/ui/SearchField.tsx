@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/themedStyles';
 import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
@@ -36,7 +36,7 @@ export function SearchField({ label, query, isLoading = false, onChange }: Searc
         autoFocus={query === ''}
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.body}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -11,7 +11,12 @@ export function SheetHeader({ title, onDone }: { title: string; onDone?(): void 
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="sheetTitle">
+      <AppText
+        role="heading"
+        variant="sheetTitle"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {onDone && <Button label={t('common.done')} isCompact onPress={onDone} />}
@@ -26,11 +31,11 @@ export function SheetCancelButton({ label }: { label?: string }) {
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: 0 },
   header: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.md,
   },
 });

@@ -1,4 +1,4 @@
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palette';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -20,7 +20,7 @@ export function TextButton({
         justifyContent: 'center',
       }}
     >
-      <AppText variant="secondaryStrong" color={color}>
+      <AppText variant="secondaryStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.bar} color={color}>
         {label}
       </AppText>
     </Touchable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countCodePoints, limitTextEdit } from '../../domain/text';
-import { SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import { useFieldStyles } from './fieldStyles';
@@ -62,7 +62,7 @@ export function TextField(props: TextFieldProps) {
         selectTextOnFocus={props.selectTextOnFocus}
         multiline={isMultiline}
         enterKeyHint={isMultiline ? 'enter' : 'done'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.body}
         onChangeText={handleChangeText}
         onSubmitEditing={props.onSubmit}
         onFocus={() => setIsFocused(true)}

@@ -3,7 +3,13 @@ import { useStore } from 'zustand';
 
 import type { Toast } from '../../contexts/overlayStore';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { FLOATING_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/metrics';
+import {
+  FLOATING_SHADOW,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TRANSITION_DURATION_MS,
+} from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,7 +27,12 @@ function ToastView({ toast, bottom }: { toast: Toast; bottom: number }) {
       style={[styles.toast, { bottom }]}
     >
       <Icon name={icon} size={20} color="textInverse" />
-      <AppText variant="secondary" color="textInverse" style={styles.message}>
+      <AppText
+        variant="secondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+        color="textInverse"
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (

@@ -297,6 +297,17 @@ describe('map image', () => {
     expect(downloadImage.mock.calls[0][0]).toEqual({ lat: 35.681236, lon: 139.767125 });
   });
 
+  test('an image that arrives after the card was closed is stored with it', async () => {
+    const phone = createTestPhone();
+    const downloads = deferCalls(phone.services.maps, 'downloadImage');
+    await startCardAtCentralStation(phone);
+    await press('Back');
+
+    await act(async () => downloads[0](await createMapImage()));
+
+    expect(phone.fileContents.has((await readPlace(phone)).mapImageUri)).toBe(true);
+  });
+
   test('a late image does not attach to a newer pin', async () => {
     const phone = createTestPhone();
     const downloads = deferCalls(phone.services.maps, 'downloadImage');
