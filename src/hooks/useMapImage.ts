@@ -10,7 +10,7 @@ import { useIsOffline } from './useIsOffline';
 const MAP_IMAGE_TIMEOUT_MS = 10_000;
 const MUTATION_KEY = ['mapImage'];
 
-/** Downloads the open card's map image. A download continues after its screen has closed. */
+/** Downloads the open card's map image. A download continues after the card has closed. */
 export function useMapImage() {
   const { t } = useTranslation();
   const { cards, drafts, overlays, services } = useRuntime();
@@ -23,10 +23,10 @@ export function useMapImage() {
     const bytes = await withTimeout(MAP_IMAGE_TIMEOUT_MS, (signal) =>
       services.maps.downloadImage({ lat, lon }, signal),
     );
-    const path = await cards.addFile(cardId, bytes, 'png');
-    // Closing a card deletes its unreferenced files, which can include this one.
-    if (drafts.getOpenCard()?.id !== cardId) return;
-    await drafts.amendCard(cardId, (card) => attachMapImage(card, id, path));
+    await drafts.retainFiles(cardId, async () => {
+      const path = await cards.addFile(cardId, bytes, 'png');
+      await drafts.amendCard(cardId, (card) => attachMapImage(card, id, path));
+    });
   }
 
   const mutation = useMutation({
