@@ -45,13 +45,18 @@ function drawQrModules(canvas: SkCanvas, modules: number[][], rect: Rect): void 
 
 async function drawAnnotatedPhoto(
   canvas: SkCanvas,
-  { layer, rect, radius }: PhotoElement,
+  { layer, rect, corners }: PhotoElement,
   { drawPhoto, typography, language }: DrawingResources,
 ): Promise<void> {
-  canvas.save();
-  canvas.clipRRect(roundCorners(rect, radius), ClipOp.Intersect, true);
   await drawPhoto(canvas, layer, rect);
   drawAnnotations(canvas, layer, rect, { typography, language });
+  if (!corners) return;
+
+  // Drawing through a rounded clip instead is slow, and lets the photo show at a mosaic's edge.
+  canvas.save();
+  canvas.clipRect(rect, ClipOp.Intersect, false);
+  canvas.clipRRect(roundCorners(rect, corners.radius), ClipOp.Difference, true);
+  canvas.drawColor(Skia.Color(corners.color));
   canvas.restore();
 }
 

@@ -98,3 +98,13 @@ test('the thumbnail and the export show the same cells', async () => {
   );
   expect(Math.max(...distances)).toBeLessThan(5);
 });
+
+test('a mosaic over the rounded corners of a photo leaves no trace of it', async () => {
+  const layer = buildMosaicLayer({ width: 800, height: 600 }, { x: 0, y: 0, w: 1, h: 1 });
+  const card = buildCard({ kind: 'route', layers: [layer] });
+  const exportPhoto = async (color) => (await setUpRenderer(layer, color, 0)).exportCard(card);
+
+  const [first, second] = [await exportPhoto(GREY), await exportPhoto(MAGENTA)];
+
+  expect(Buffer.compare(first.bytes, second.bytes)).toBe(0);
+});

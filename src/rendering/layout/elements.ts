@@ -18,11 +18,17 @@ export interface TextElement {
   wrapWidth: number;
 }
 
+export interface RoundedCorners {
+  radius: number;
+  /** The colour behind the photo, in which its corners are painted over. */
+  color: string;
+}
+
 export interface PhotoElement {
   type: 'photo';
   rect: Rect;
   layer: PhotoLayer;
-  radius: number;
+  corners?: RoundedCorners;
 }
 
 export type LayoutElement =
@@ -58,8 +64,8 @@ export function createBox({ width, height }: Size, color: string, radius = 0): B
   return createBlock({ type: 'box', rect: { x: 0, y: 0, width, height }, color, radius });
 }
 
-export function createPhoto(layer: PhotoLayer, size: Size, radius = 0): Block {
-  return createBlock({ type: 'photo', rect: { x: 0, y: 0, ...size }, layer, radius });
+export function createPhoto(layer: PhotoLayer, size: Size, corners?: RoundedCorners): Block {
+  return createBlock({ type: 'photo', rect: { x: 0, y: 0, ...size }, layer, corners });
 }
 
 /** Moves the content of `block` by whole pixels; the block grows by the same amount. */

@@ -20,7 +20,8 @@ export function layoutFramedPhoto(layer: PhotoLayer): Block {
   const size = fitPhoto(layer, FRAMED_BOUNDS);
   const panelSize = { width: CARD_WIDTH, height: size.height + 2 * CARD_MARGIN };
   const panel = createBox(panelSize, COLORS.surfaceMuted);
-  return centerBlock(createPhoto(layer, size, PHOTO_RADIUS), panel);
+  const corners = { radius: PHOTO_RADIUS, color: COLORS.surfaceMuted };
+  return centerBlock(createPhoto(layer, size, corners), panel);
 }
 
 export function layoutMeetingPhoto(layer: PhotoLayer): Block {

@@ -29,6 +29,7 @@ const SIDE_PHOTO_BOUNDS = { width: 560, height: MAX_PHOTO_HEIGHT };
 const WIDE_PHOTO_BOUNDS = { width: STEP_WIDTH, height: MAX_PHOTO_HEIGHT };
 /** Above this width-to-height ratio, a photo would be too small beside its caption. */
 const PANORAMA_ASPECT_RATIO = 1.9;
+const PHOTO_CORNERS = { radius: PHOTO_RADIUS, color: COLORS.surfaceSheet };
 const DIRECTION_TILE = { size: 72, radius: 20, iconSize: 48, gap: 14 };
 const DOT = { size: 6, pitch: 16 };
 
@@ -67,12 +68,12 @@ export function fitStepPhoto(layer: PhotoLayer): Size {
 }
 
 function layoutWideStep(layer: PhotoLayer, context: LayoutContext): Block {
-  const photo = createPhoto(layer, fitPhoto(layer, WIDE_PHOTO_BOUNDS), PHOTO_RADIUS);
+  const photo = createPhoto(layer, fitPhoto(layer, WIDE_PHOTO_BOUNDS), PHOTO_CORNERS);
   return arrangeColumn([layoutCaption(layer, STEP_WIDTH, context), photo], 20);
 }
 
 function layoutSideBySideStep(layer: PhotoLayer, context: LayoutContext): Block {
-  const photo = createPhoto(layer, fitPhoto(layer, SIDE_PHOTO_BOUNDS), PHOTO_RADIUS);
+  const photo = createPhoto(layer, fitPhoto(layer, SIDE_PHOTO_BOUNDS), PHOTO_CORNERS);
   const caption = layoutCaption(layer, STEP_WIDTH - photo.width - COLUMN_GAP, context);
   return arrangeRow([photo, caption], COLUMN_GAP);
 }
