@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import gazetteerAssetId from '../../../assets/gazetteer/gazetteer-1.db';
@@ -11,15 +11,14 @@ export function openDatabase(): Promise<SqlDatabase> {
 }
 
 /**
- * Opens a fresh copy of the bundled gazetteer. The cache directory keeps the copy out of backups,
- * and `forceOverwrite` replaces one that is outdated or was interrupted.
+ * Opens a fresh copy of the bundled gazetteer, since an earlier one can be outdated or incomplete.
+ * The cache directory keeps the copy out of backups.
  */
 export async function openGazetteer(): Promise<SqlDatabase> {
   const directory = Paths.cache.uri;
-  await importDatabaseFromAssetAsync(
-    GAZETTEER_FILE_NAME,
-    { assetId: gazetteerAssetId, forceOverwrite: true },
-    directory,
-  );
+  // On iOS, `forceOverwrite` cannot remove a file from a `file://` directory, and the copy fails.
+  const previousCopy = new File(directory, GAZETTEER_FILE_NAME);
+  if (previousCopy.exists) previousCopy.delete();
+  await importDatabaseFromAssetAsync(GAZETTEER_FILE_NAME, { assetId: gazetteerAssetId }, directory);
   return openDatabaseAsync(GAZETTEER_FILE_NAME, {}, directory);
 }

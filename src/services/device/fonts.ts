@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import * as Font from 'expo-font';
 import { Platform } from 'react-native';
 
 import type { LanguageCode } from '../../domain/language';
@@ -20,10 +21,14 @@ async function loadFont(family: string, moduleId: number): Promise<FontFile> {
 }
 
 export const fonts: FontSource = {
-  loadFonts: () =>
-    Promise.all(
+  async loadFonts() {
+    // expo-font extracts the same assets. On Android, concurrent extractions of one asset write to
+    // one cache file and truncate it under its reader, so these start after expo-font's have ended.
+    await Font.loadAsync(BUNDLED_FONTS);
+    return Promise.all(
       Object.entries(BUNDLED_FONTS).map(([family, moduleId]) => loadFont(family, moduleId)),
-    ),
+    );
+  },
 
   getFallbackFamilies(language) {
     // Android's CJK and emoji fonts have no family names; Skia selects them by the text's locale.

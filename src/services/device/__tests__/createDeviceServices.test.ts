@@ -1,5 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
@@ -32,9 +32,19 @@ test('copies the gazetteer to the cache once, on the first search', async () => 
   await placeSearch.search('Tokyo', null);
   await placeSearch.search('Paris', null);
   expect(importDatabaseFromAssetAsync.mock.calls).toEqual([
-    ['gazetteer.db', { assetId: 42, forceOverwrite: true }, Paths.cache.uri],
+    ['gazetteer.db', { assetId: 42 }, Paths.cache.uri],
   ]);
   expect(openDatabaseAsync.mock.calls).toEqual([['gazetteer.db', {}, Paths.cache.uri]]);
+});
+
+test('replaces the gazetteer copy of an earlier launch', async () => {
+  const copy = new File(Paths.cache, 'gazetteer.db');
+  copy.write('outdated');
+  importDatabaseFromAssetAsync.mockImplementationOnce(async () => {
+    if (!copy.exists) copy.write('current');
+  });
+  await createDeviceServices().placeSearch.search('Tokyo', null);
+  expect(await copy.text()).toBe('current');
 });
 
 test('opens the card database in the default, persistent directory', async () => {

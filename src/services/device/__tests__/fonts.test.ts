@@ -1,11 +1,15 @@
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
+import * as Font from 'expo-font';
 import { Platform } from 'react-native';
 
 import { BUNDLED_FONTS } from '../../../theme/fonts';
 import { fonts } from '../fonts';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
+jest.mock('expo-font', () => ({ loadAsync: jest.fn() }));
+
+afterEach(() => jest.resetAllMocks());
 
 function mockLocalUri(localUri) {
   Asset.fromModule.mockReturnValue({ downloadAsync: async () => ({ localUri }) });
@@ -19,6 +23,14 @@ test('loads the bytes of every bundled font', async () => {
   expect(await fonts.loadFonts()).toEqual(
     Object.keys(BUNDLED_FONTS).map((family) => ({ family, bytes })),
   );
+});
+
+test('extracts no asset while expo-font is extracting it', async () => {
+  Font.loadAsync.mockReturnValue(new Promise(() => undefined));
+  void fonts.loadFonts();
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(Font.loadAsync).toHaveBeenCalledWith(BUNDLED_FONTS);
+  expect(Asset.fromModule).not.toHaveBeenCalled();
 });
 
 test('names the family whose asset has no local file', async () => {
