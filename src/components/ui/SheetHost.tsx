@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
 
@@ -27,6 +28,7 @@ function Sheet({ id, content }: { id: number; content: ReactElement }) {
   const { closeSheet } = useRuntime().overlays;
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const { scrollViewProps, contentProps } = useFocusedFieldScroll();
   useBackButton(closeSheet);
   useEffect(() => {
     Keyboard.dismiss();
@@ -65,9 +67,10 @@ function Sheet({ id, content }: { id: number; content: ReactElement }) {
           topInset={insets.top + SPACING.md}
           onClose={closeSheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
             <View
               key={id}
+              {...contentProps}
               role="dialog"
               style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.xl) }]}
             >
