@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { StepAction } from '../../domain/annotations/stepActions';
 import type { Rect } from '../../domain/geometry';
@@ -27,6 +27,8 @@ export function AccessibleRegion<Action extends CanvasAction>({
 }: AccessibleRegionProps<Action>) {
   const { t } = useTranslation();
   const namedActions = actions.map((name) => ({ name, label: t(`canvas.actions.${name}`) }));
+  // VoiceOver would list `activate` under its untranslated name; it uses `onAccessibilityTap`.
+  const standardActions = onActivate && Platform.OS === 'android' ? [{ name: 'activate' }] : [];
 
   return (
     <View
@@ -34,8 +36,7 @@ export function AccessibleRegion<Action extends CanvasAction>({
       accessibilityRole={onActivate ? 'imagebutton' : 'image'}
       aria-label={label}
       aria-selected={isSelected}
-      accessibilityActions={onActivate ? [{ name: 'activate' }, ...namedActions] : namedActions}
-      // iOS reports activation here, and Android as the `activate` action.
+      accessibilityActions={[...standardActions, ...namedActions]}
       onAccessibilityTap={onActivate}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         const action = actions.find((name) => name === actionName);

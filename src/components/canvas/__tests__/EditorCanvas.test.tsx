@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   doubleTapCanvas,
@@ -191,6 +192,17 @@ describe('a screen reader', () => {
     await renderEditorCanvas([buildShape('text')]);
     performAction('activate');
     expect(screen.getByLabelText('Text: Exit')).toBeSelected();
+  });
+
+  test.each([
+    ['ios', []],
+    ['android', [{ name: 'activate' }]],
+  ] as const)('on %s gets these actions without a label: %j', async (platform, expected) => {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+    await renderEditorCanvas([buildShape('text')]);
+    replacedPlatform.restore();
+    const { accessibilityActions } = screen.getByLabelText('Text: Exit').props;
+    expect(accessibilityActions.filter(({ label }) => !label)).toEqual(expected);
   });
 
   test.each([
