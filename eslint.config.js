@@ -58,6 +58,73 @@ const userInterfacePackages = {
   message: 'src/domain is pure TypeScript.',
 };
 
+/** Node and browsers have these members; Hermes does not. */
+const MISSING_IN_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+].map((member) => ({ ...member, message: 'Hermes lacks this API.' }));
+
+const dynamicAriaHidden = "JSXAttribute[name.name='aria-hidden'] > JSXExpressionContainer";
+const collapsable = "JSXAttribute[name.name='collapsable']";
+
+/** Code that works in Jest and in the browser, and fails on a phone. */
+const PHONE_RESTRICTIONS = [
+  {
+    selector: `JSXOpeningElement[name.name='View']:has(${dynamicAriaHidden}):not(:has(${collapsable}))`,
+    message: 'Add collapsable={false}: a change of aria-hidden detaches the native children.',
+  },
+  {
+    selector:
+      "JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView)$/] > JSXAttribute[name.name='aria-label']",
+    message: 'This component drops aria-label on a phone; use accessibilityLabel.',
+  },
+  {
+    selector:
+      'CallExpression[callee.name=/^(memo|forwardRef)$/] CallExpression[callee.name=/^use(EffectEvent|AppStateChange|BackButton)$/]',
+    message: 'React 19.2 never updates an effect event in a memo or forwardRef component.',
+  },
+  {
+    selector: "NewExpression[callee.name='TextDecoder'][arguments.length>0]",
+    message: "Expo's TextDecoder decodes only UTF-8.",
+  },
+  {
+    selector: "MemberExpression[object.property.name='Data'][property.name='fromURI']",
+    message: 'Skia.Data.fromURI never settles for a missing file on Android; use fromBytes.',
+  },
+  {
+    selector: "ImportDeclaration[source.value='react-native'] > [imported.name=/^(Alert|Modal)$/]",
+    message: 'Use overlays.openSheet: iOS cannot present a picker while a native modal closes.',
+  },
+  {
+    selector: 'JSXText[value=/[A-Za-z]/]',
+    message: 'Text that users see comes from i18next.',
+  },
+];
+
+/** These Skia types declare `dispose`, which only their CanvasKit implementations have. */
+const UNDISPOSABLE_SKIA_TYPE = /^Sk(MaskFilter|ParagraphBuilder|FontMgr)$/;
+
+const noMissingDispose = {
+  create: (context) => ({
+    "MemberExpression[property.name='dispose']"(node) {
+      const { program, getTypeAtLocation } = context.sourceCode.parserServices;
+      const type = getTypeAtLocation(node.object).getNonNullableType();
+      const typeName = program.getTypeChecker().typeToString(type);
+      if (!UNDISPOSABLE_SKIA_TYPE.test(typeName)) return;
+      context.report({ node, message: `${typeName} has no dispose method on a phone.` });
+    },
+  }),
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', 'android', 'artifacts', 'coverage', 'dist', 'ios']),
   expoConfig,
@@ -82,9 +149,13 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parser: typescriptEslint.parser, parserOptions: { projectService: true } },
+    plugins: { skia: { rules: { 'no-missing-dispose': noMissingDispose } } },
     rules: {
+      'skia/no-missing-dispose': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, { target: './src', from: ['./dev', './test', './tools'] }] },
