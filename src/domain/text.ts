@@ -45,3 +45,11 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036F]/g, '')
     .toLowerCase();
 }
+
+/** The kana, Han and Hangul ranges, for use inside a character class. */
+export const CJK_RANGES = '\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u3400-\\u9fff\\uac00-\\ud7a3';
+const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
+
+export function containsCjk(text: string): boolean {
+  return CJK_PATTERN.test(text);
+}

@@ -1,10 +1,7 @@
 import { Converter } from 'opencc-js';
 
-import {
-  containsCjk,
-  normalizeText,
-  type HanVariants,
-} from '../../src/services/gazetteer/normalizeText';
+import { containsCjk } from '../../src/domain/text';
+import { normalizeText, type HanVariants } from '../../src/services/gazetteer/normalizeText';
 import { parseName } from '../../src/services/gazetteer/parseName';
 import { createSearchKey } from '../../src/services/gazetteer/storageFormat';
 

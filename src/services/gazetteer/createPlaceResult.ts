@@ -1,6 +1,5 @@
-import { TEXT_LIMITS, truncateText } from '../../domain/text';
+import { containsCjk, TEXT_LIMITS, truncateText } from '../../domain/text';
 import type { PlaceResult } from '../places';
-import { containsCjk } from './normalizeText';
 import type { RankedCandidate } from './rankCandidates';
 import type { Candidate } from './selectCandidates';
 import { MODEL_LABELLED_SOURCE } from './storageFormat';

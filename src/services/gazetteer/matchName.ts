@@ -1,4 +1,4 @@
-import { containsCjk } from './normalizeText';
+import { containsCjk } from '../../domain/text';
 
 export interface NameMatch {
   /** The share of the name that the query contains, from 0 to 1. */

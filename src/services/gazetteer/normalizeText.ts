@@ -1,9 +1,8 @@
-// Han, kana without the prolonged sound mark, and Hangul syllables.
-const CJK_RANGES = '\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u3400-\\u9fff\\uac00-\\ud7a3';
+import { CJK_RANGES } from '../../domain/text';
+
 // Conjoining jamo (U+1100 to U+11FF) are excluded: they are a syllable still being composed.
 const ALPHABETIC_RANGES = 'a-z0-9\\u0250-\\u10ff\\u1200-\\u1fff';
 
-const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
 const TOKEN_PATTERN = new RegExp(`[${CJK_RANGES}]|[${ALPHABETIC_RANGES}]+`, 'g');
 export const HAN_PATTERN = /[\u3400-\u9fff]/;
 
@@ -26,10 +25,6 @@ const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).
 
 /** Maps a traditional or Japanese Han character to its simplified form. */
 export type HanVariants = ReadonlyMap<string, string>;
-
-export function containsCjk(text: string): boolean {
-  return CJK_PATTERN.test(text);
-}
 
 /** Removes differences of case, accent, character width, kana type and apostrophe. */
 export function normalizeText(text: string): string {

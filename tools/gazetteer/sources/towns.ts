@@ -1,4 +1,4 @@
-import { containsCjk } from '../../../src/services/gazetteer/normalizeText';
+import { containsCjk } from '../../../src/domain/text';
 import { readTsv, resolvePackageFile, splitList } from '../files';
 import type { Town } from '../records';
 import { HAN_VARIANTS } from '../searchNames';
