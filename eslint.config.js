@@ -21,6 +21,13 @@ const layerZones = LAYER_TIERS.slice(1).map((tier, index) => ({
   message: 'Imports point one way; see docs/architecture.md.',
 }));
 
+/** The navigator imports the screens, so lower layers may use only its types and helpers. */
+const navigationZone = {
+  target: LAYER_TIERS.flat().map((layer) => `./src/${layer}`),
+  from: './src/navigation',
+  except: ['./routes.ts', './tabBarMetrics.ts', './useAppNavigation.ts'],
+};
+
 const DEVICE_PACKAGES = [
   'expo-asset',
   'expo-camera',
@@ -139,8 +146,8 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
     },
@@ -158,7 +165,13 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS],
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: './src', from: ['./dev', './test', './tools'] }] },
+        {
+          zones: [
+            ...layerZones,
+            navigationZone,
+            { target: './src', from: ['./dev', './test', './tools'] },
+          ],
+        },
       ],
     },
   },

@@ -6,8 +6,8 @@ import gazetteer from '../assets/gazetteer/gazetteer-1.db';
 import { App } from '../src/App';
 import { createGazetteerSearch } from '../src/services/gazetteer/createGazetteerSearch';
 import { devFonts, fetchBytes, getAssetUri, MAP_TILE_URI, SAMPLE_URIS } from './assets';
-import { createFakeDevice } from './fakes/fakeDevice';
 import { createFakeServices } from './fakes/createFakeServices';
+import { createFakeDevice } from './fakes/fakeDevice';
 import { DevOverlay } from './overlay/DevOverlay';
 import { openPersistentFileStore } from './persistentFileStore';
 

@@ -1,3 +1,4 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { FileStore } from '../src/services/fileStore';
@@ -6,16 +7,17 @@ import { createMemoryFileStore } from './fakes/memoryFileStore';
 /** The memory file store, mirrored into a database so that files survive a reload. */
 export async function openPersistentFileStore(): Promise<FileStore> {
   const database = await openDatabaseAsync('dev-files.db');
-  await database.execAsync('CREATE TABLE IF NOT EXISTS files (path TEXT PRIMARY KEY, bytes BLOB)');
-  const rows = await database.getAllAsync<{ path: string; bytes: Uint8Array }>(
-    'SELECT * FROM files',
+  // Base64, because in a browser expo-sqlite returns BLOBs as views that later rows overwrite.
+  await database.execAsync('CREATE TABLE IF NOT EXISTS files (path TEXT PRIMARY KEY, base64 TEXT)');
+  const rows = await database.getAllAsync<{ path: string; base64: string }>('SELECT * FROM files');
+  const files = createMemoryFileStore(
+    new Map(rows.map(({ path, base64 }) => [path, toByteArray(base64)])),
   );
-  const files = createMemoryFileStore(new Map(rows.map(({ path, bytes }) => [path, bytes])));
 
   return {
     ...files,
     async writeFile(path, bytes) {
-      await database.runAsync('REPLACE INTO files VALUES (?, ?)', [path, bytes]);
+      await database.runAsync('REPLACE INTO files VALUES (?, ?)', [path, fromByteArray(bytes)]);
       await files.writeFile(path, bytes);
     },
     async deletePath(path) {

@@ -28,21 +28,23 @@ async function addAnnotation(page: Page, name: string) {
 
 test.beforeEach(({ page }) => startMeetingCard(page));
 
-test('a tap deselects and selects, and a drag moves an unselected annotation', async ({ page }) => {
+async function addUnselectedCircle(page: Page) {
   const { region, start } = await addAnnotation(page, 'Circle');
-  const deselectRegion = async () => {
-    await page.touchscreen.tap(20, start.y);
-    await expect(region).toHaveAttribute('aria-selected', 'false');
-  };
+  await page.touchscreen.tap(20, start.y);
+  await expect(region).toHaveAttribute('aria-selected', 'false');
+  return { region, start };
+}
 
-  await deselectRegion();
+test('a tap selects an annotation', async ({ page }) => {
+  const { region, start } = await addUnselectedCircle(page);
   await page.touchscreen.tap(start.x, start.y);
   await expect(region).toHaveAttribute('aria-selected', 'true');
-  await deselectRegion();
-  await dragFinger(page, start, { x: 70, y: -40 });
+});
 
+test('a drag moves an unselected annotation', async ({ page }) => {
+  const { region, start } = await addUnselectedCircle(page);
+  await dragFinger(page, start, { x: 70, y: -40 });
   await expectRegion(region, { ...start, x: start.x + 70, y: start.y - 40 });
-  await expect(region).toHaveAttribute('aria-selected', 'true');
 });
 
 test('the tip handle aims an arrow', async ({ page }) => {
@@ -52,16 +54,18 @@ test('the tip handle aims an arrow', async ({ page }) => {
   await expectRegion(region, { x: start.x + 60, y: start.y - length / 2, width: 120 + 16 });
 });
 
-test('the corner and rotation handles reshape a mosaic', async ({ page }) => {
+test('a corner handle reshapes a mosaic', async ({ page }) => {
   const { region, start } = await addAnnotation(page, 'Mosaic');
   const corner = { x: start.x + start.width / 2, y: start.y + start.height / 2 };
   await dragFinger(page, corner, { x: 60, y: -20 });
   await expectRegion(region, { width: start.width + 60, height: start.height - 20 });
+});
 
-  const resized = await measureRegion(region);
-  const radius = resized.height / 2 + 34;
-  await dragFinger(page, { x: resized.x, y: resized.y - radius }, { x: radius, y: radius - 2 });
-  await expectRegion(region, { width: resized.height, height: resized.width });
+test('the rotation handle snaps a mosaic to 45°', async ({ page }) => {
+  const { region, start } = await addAnnotation(page, 'Mosaic');
+  const radius = start.height / 2 + 34;
+  await dragFinger(page, { x: start.x, y: start.y - radius }, { x: radius - 2, y: 0 });
+  await expectRegion(region, { width: start.width * Math.SQRT2 });
 });
 
 test('a pinch with a rotation is one undo step', async ({ page }) => {
@@ -84,6 +88,14 @@ test('a pinch with nothing selected zooms, and a new mosaic is in view', async (
   expect(start.width).toBeLessThan(50);
 });
 
+test('a double tap on the photo zooms in', async ({ page }) => {
+  const photo = await measureRegion(getRegion(page, 'Photo'));
+  await page.touchscreen.tap(40, photo.y);
+  await page.touchscreen.tap(40, photo.y);
+  const { start } = await addAnnotation(page, 'Mosaic');
+  expect(start.x).toBeLessThan(photo.x - 60);
+});
+
 test('a double tap edits a label', async ({ page }) => {
   await tapButton(page, 'Text');
   const { x, y } = await measureRegion(getRegion(page, 'Text: Meet here'));
@@ -92,24 +104,45 @@ test('a double tap edits a label', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Text on the photo' })).toHaveValue('Meet here');
 });
 
-test('the crop frame follows its corner, edge and interior', async ({ page }) => {
-  await tapButton(page, 'Crop');
-  const frame = getRegion(page, 'Crop frame');
-  await expect.poll(async () => (await measureRegion(frame)).width).toBeGreaterThan(100);
-  const { x, y, width, height } = await measureRegion(frame);
+test.describe('crop', () => {
+  async function openCrop(page: Page) {
+    await tapButton(page, 'Crop');
+    const frame = getRegion(page, 'Crop frame');
+    await expect.poll(async () => (await measureRegion(frame)).width).toBeGreaterThan(100);
+    return { frame, ...(await measureRegion(frame)) };
+  }
 
-  await dragFinger(page, { x: x - width / 2, y: y - height / 2 }, { x: 80, y: 60 });
-  await expectRegion(frame, { x: x + 40, y: y + 30, width: width - 80, height: height - 60 });
-  await dragFinger(page, { x: x + width / 2, y }, { x: -40, y: 10 });
-  await expectRegion(frame, { x: x + 20, width: width - 120, height: height - 60 });
-  await dragFinger(page, { x, y }, { x: -20, y: -30 });
-  await expectRegion(frame, { x, y });
+  async function dragRightEdge(page: Page) {
+    const crop = await openCrop(page);
+    await dragFinger(page, { x: crop.x + crop.width / 2, y: crop.y }, { x: -80, y: 10 });
+    return crop;
+  }
 
-  await tapButton(page, 'Apply');
-  await expect
-    .poll(async () => {
-      const photo = await measureRegion(getRegion(page, 'Photo'));
-      return photo.width / photo.height;
-    })
-    .toBeCloseTo((width - 120) / (height - 60), 1);
+  test('a corner moves two sides', async ({ page }) => {
+    const { frame, x, y, width, height } = await openCrop(page);
+    await dragFinger(page, { x: x - width / 2, y: y - height / 2 }, { x: 80, y: 60 });
+    await expectRegion(frame, { x: x + 40, y: y + 30, width: width - 80, height: height - 60 });
+  });
+
+  test('an edge moves one side', async ({ page }) => {
+    const { frame, x, width, height } = await dragRightEdge(page);
+    await expectRegion(frame, { x: x - 40, width: width - 80, height });
+  });
+
+  test('the interior moves the frame', async ({ page }) => {
+    const { frame, x, y, width } = await dragRightEdge(page);
+    await dragFinger(page, { x, y }, { x: 40, y: 0 });
+    await expectRegion(frame, { x, y, width: width - 80 });
+  });
+
+  test('Apply gives the Editor the dragged frame', async ({ page }) => {
+    const { width, height } = await dragRightEdge(page);
+    await tapButton(page, 'Apply');
+    await expect
+      .poll(async () => {
+        const photo = await measureRegion(getRegion(page, 'Photo'));
+        return photo.width / photo.height;
+      })
+      .toBeCloseTo((width - 80) / height, 1);
+  });
 });

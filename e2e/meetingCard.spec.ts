@@ -2,8 +2,8 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
 import { decodeQrCode } from '../test/support/qrDecoder';
-import { shareAndDownload, startMeetingCard, tapButton } from './support/app';
-import { dragFinger } from './support/touch';
+import { pickSamples, shareAndDownload, startMeetingCard, tapButton } from './support/app';
+import { doubleTap, dragFinger } from './support/touch';
 
 test.beforeEach(({ page }) => startMeetingCard(page));
 
@@ -33,20 +33,33 @@ test('a place from the real gazetteer reaches the QR code', async ({ page }) => 
   expect(link).toMatch(/^https:\/\/maps\.apple\.com\/\?ll=48\.8\d+,2\.35\d+&q=Gare%20du%20Nord$/);
 });
 
-test('a card and its photo survive a reload', async ({ page }) => {
-  await tapButton(page, /^Edit card details/);
-  await page.getByRole('textbox', { name: 'Title' }).fill('West Exit');
-  await tapButton(page, 'Done');
+test('cards and their photos survive a reload', async ({ page }) => {
   await tapButton(page, 'Back');
-  await expect(page.getByRole('button', { name: /^West Exit/ })).toBeVisible();
+  await tapButton(page, 'New meeting card');
+  await pickSamples(page, ['Car park']);
+  await tapButton(page, /^Edit card details/);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Level 3');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Preview');
+  const bytesBeforeReload = await shareAndDownload(page);
 
   await page.reload();
-  await tapButton(page, /^West Exit/);
+  await tapButton(page, /^Level 3/);
+  await tapButton(page, 'Preview');
 
-  await expect(page.getByTestId('editor-canvas')).toBeVisible();
+  expect((await shareAndDownload(page)).equals(bytesBeforeReload)).toBe(true);
 });
 
-test('the back button closes an open sheet before it leaves the screen', async ({ page }) => {
+test('a double tap on Preview does not star the card', async ({ page }) => {
+  const { x, y, width, height } = await page.getByRole('button', { name: 'Preview' }).boundingBox();
+
+  await doubleTap(page, { x: x + width - 22, y: y + height / 2 });
+
+  await expect(page.getByLabel('The image you will share').first()).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Favorite' })).not.toBeChecked();
+});
+
+test('the back button closes an open sheet', async ({ page }) => {
   await tapButton(page, 'Layout');
   await expect(page.getByRole('dialog')).toBeVisible();
 

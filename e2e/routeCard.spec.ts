@@ -24,7 +24,7 @@ test('a four-step route is built, reordered by drag and shared', async ({ page, 
   const { width, height } = await sharp(await shareAndDownload(page)).metadata();
 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    '1. Straight — Corner\n2. Straight — Gates\n3. Straight — Garage\n4. Straight — Door',
+    '1. Straight — Corner\n2. Straight — Gates\n3. Straight — Garage\n4. Arrive — Door',
   );
   expect(height).toBeGreaterThan(width);
 });

@@ -1,5 +1,5 @@
 import type { Rect } from '../../src/domain/geometry';
-import type { RecognizedLine } from '../../src/services/vision';
+import type { RecognizedLine } from '../../src/domain/recognizedText';
 
 export type SampleName = 'station-gate' | 'entrance' | 'car-park' | 'street-corner' | 'arrivals';
 

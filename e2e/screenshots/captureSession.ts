@@ -37,10 +37,10 @@ function createSession(page: Page, variant: (typeof VARIANTS)[number], scenarioN
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   }
 
-  const tap = (key: string, role?: Parameters<typeof tapLabel>[1]) => tapLabel(t(key), role);
+  const tapControl = (key: string, role?: Parameters<typeof tapLabel>[1]) => tapLabel(t(key), role);
 
   async function pickSamples(...titles: string[]) {
-    await tap('photoSource.library');
+    await tapControl('photoSource.library');
     for (const title of titles) await tapLabel(title);
     if (await page.getByTestId('dev-panel').isVisible()) await tapLabel('Add');
   }
@@ -48,17 +48,18 @@ function createSession(page: Page, variant: (typeof VARIANTS)[number], scenarioN
   return {
     page,
     t,
-    tap,
+    tapControl,
     tapLabel,
     pickSamples,
-    toggle: (condition: Condition) => toggleCondition(page, condition),
-    fill: (key: string, text: string) => page.getByLabel(t(key), { exact: true }).last().fill(text),
+    toggleCondition: (condition: Condition) => toggleCondition(page, condition),
+    fillField: (key: string, text: string) =>
+      page.getByLabel(t(key), { exact: true }).last().fill(text),
     async startMeetingCard(sampleTitle = 'Station gate') {
-      await tap('home.newMeetingCard');
+      await tapControl('home.newMeetingCard');
       await pickSamples(sampleTitle);
       await expect(page.getByTestId('editor-canvas')).toBeVisible();
     },
-    async capture(stateName: string) {
+    async captureScreenshot(stateName: string) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       captureCount += 1;
       const number = String(captureCount).padStart(2, '0');

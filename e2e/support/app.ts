@@ -1,8 +1,9 @@
-import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
 
 import { CONDITIONS, type Condition } from '../../dev/fakes/fakeDevice';
 
+const TAP_INTERVAL_MS = 400;
 const COLD_BUNDLE_TIMEOUT_MS = 200_000;
 
 export async function launchApp(page: Page) {
@@ -10,8 +11,10 @@ export async function launchApp(page: Page) {
   await expect(page.getByRole('tablist')).toBeVisible({ timeout: COLD_BUNDLE_TIMEOUT_MS });
 }
 
+/** Pauses afterwards, since the app takes a quicker tap at the same point for a double tap. */
 export async function tapButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).tap();
+  await page.waitForTimeout(TAP_INTERVAL_MS);
 }
 
 /** Answers the photo source sheet with the sample images that have the given titles. */

@@ -45,3 +45,22 @@ export function moveTwoFingers(
     }));
   });
 }
+
+/** Sends two taps whose timestamps are 150 ms apart, however long the page takes to handle the first. */
+export async function doubleTap(page: Page, point: Point) {
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  for (const timestamp of [startSeconds, startSeconds + 0.15]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  }
+  await session.detach();
+}

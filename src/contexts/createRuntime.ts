@@ -11,7 +11,7 @@ import { createOverlayStore } from './overlayStore';
 import { createPhotoImporter } from './photoImporter';
 import { loadSettingsStore } from './settingsStore';
 
-export const THUMBNAIL_EDGE = 256;
+const LIST_THUMBNAIL_EDGE = 256;
 
 /** The prefix of every query that reads stored cards. */
 export const CARDS_QUERY_KEY = 'cards';
@@ -27,7 +27,7 @@ export async function createRuntime(services: Services) {
   const settings = await loadSettingsStore(database, services);
   const renderer = createRenderer({ files: services.files, typography });
   const cards = createCardRepository(database, services, (layer) =>
-    renderer.renderThumbnail(layer, settings.getLanguage(), THUMBNAIL_EDGE),
+    renderer.renderThumbnail(layer, settings.getLanguage(), LIST_THUMBNAIL_EDGE),
   );
   await cards.removeOrphanFiles();
 

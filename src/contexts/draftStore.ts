@@ -73,7 +73,11 @@ export function createDraftStore({ cards, getLanguage, onCardsChanged }: DraftSt
   /** Applies `edit` as one undo step, or merges it into the previous step with the same `mergeKey`. */
   function editCard(edit: (card: Card) => Card, mergeKey?: string) {
     changeHistory((history) => {
-      const card = applyTemplateTitle(edit(history.present), getLanguage());
+      const edited = edit(history.present);
+      const affectsTitle =
+        edited.place?.name !== history.present.place?.name ||
+        edited.languageCode !== history.present.languageCode;
+      const card = affectsTitle ? applyTemplateTitle(edited, getLanguage()) : edited;
       return dequal(card, history.present) ? history : recordChange(history, card, mergeKey);
     });
   }

@@ -16,8 +16,6 @@ export interface OverlayState {
   progressMessage: string | null;
 }
 
-export type OverlayStore = ReturnType<typeof createOverlayStore>;
-
 /** The one sheet, toast and progress overlay that can be shown above the screens. */
 export function createOverlayStore() {
   const store = createStore<OverlayState>(() => ({

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 
 import type { Card } from '../domain/card';
-import { addSteps, replacePhoto, updateLayer } from '../domain/cardEdits';
+import { addSteps, markArrival, replacePhoto, updateLayer } from '../domain/cardEdits';
 import { createCard, createLayer, type StoredPhoto } from '../domain/createCard';
-import type { PhotoTarget } from '../domain/settings';
+import type { PhotoTarget } from '../domain/photoTarget';
 import type { Services } from '../services';
 import type { CardRepository } from '../storage/cardRepository';
 import { importPhoto } from '../storage/importPhoto';
@@ -52,7 +52,7 @@ export function createPhotoImporter(
     const [firstPhoto, ...otherPhotos] = photos;
     const layers: Card['layers'] = [createLayer(createId(), firstPhoto, kind)];
     const card = createCard({ id, kind, templateId, layers, createdAt: new Date().toISOString() });
-    drafts.openNewCard(addPhotos(card, otherPhotos));
+    drafts.openNewCard(markArrival(addPhotos(card, otherPhotos)));
   }
 
   async function editTargetCard(target: Exclude<PhotoTarget, NewCardTarget>, photos: PhotoList) {
@@ -78,10 +78,19 @@ export function createPhotoImporter(
     return { card: drafts.getOpenCard() ?? null, errors };
   }
 
-  return (target: PhotoTarget, uris: string[]): Promise<ImportResult> => {
+  /** Deletes the incoming files afterwards, unless the caller keeps them for another attempt. */
+  return async (
+    target: PhotoTarget,
+    uris: string[],
+    { keepsFiles = false } = {},
+  ): Promise<ImportResult> => {
     const cardId = target.type === 'newCard' ? createId() : target.cardId;
-    return mutex.runExclusive(() =>
-      drafts.retainFiles(cardId, () => importPhotos(cardId, target, uris)),
-    );
+    try {
+      return await mutex.runExclusive(() =>
+        drafts.retainFiles(cardId, () => importPhotos(cardId, target, uris)),
+      );
+    } finally {
+      if (!keepsFiles) await Promise.all(uris.map((uri) => incomingFiles.discardFile(uri)));
+    }
   };
 }

@@ -12,8 +12,6 @@ export interface SettingsState extends Settings {
   deviceLocale: DeviceLocale;
 }
 
-export type SettingsStore = Awaited<ReturnType<typeof loadSettingsStore>>;
-
 export function getInterfaceLanguage(state: SettingsState): LanguageCode {
   return state.languageOverride ?? selectLanguage(state.deviceLocale.preferredLanguages);
 }

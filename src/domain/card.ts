@@ -4,6 +4,8 @@ import { LANGUAGE_CODES } from './language';
 import { countCodePoints, TEXT_LIMITS } from './text';
 
 export const MAX_STEP_COUNT = 4;
+export const CARD_KINDS = ['meeting', 'route'] as const;
+export const CARD_TEXT_FIELDS = ['title', 'landmark', 'note'] as const;
 export const DIRECTIONS = ['straight', 'left', 'right', 'back', 'up', 'down', 'arrive'] as const;
 export const DATE_MODES = ['none', 'date', 'time', 'both'] as const;
 export const CARD_LAYOUTS = ['card', 'photoOnly'] as const;
@@ -69,7 +71,7 @@ export const placeSchema = z.object({
 export const cardSchema = z
   .object({
     id: z.string(),
-    kind: z.enum(['meeting', 'route']),
+    kind: z.enum(CARD_KINDS),
     title: createTextSchema(TEXT_LIMITS.title),
     /** While false, a template's title pattern follows the place name. */
     isTitleEdited: z.boolean(),
@@ -90,7 +92,7 @@ export const cardSchema = z
     layers: z.tuple([photoLayerSchema], photoLayerSchema),
     place: z.nullable(placeSchema),
   })
-  .check(z.refine((card) => card.layers.length <= (card.kind === 'route' ? MAX_STEP_COUNT : 1)));
+  .check(z.refine((card) => card.layers.length <= getLayerLimit(card.kind)));
 
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationType = Annotation['type'];
@@ -98,9 +100,14 @@ export type Crop = z.infer<typeof cropSchema>;
 export type PhotoLayer = z.infer<typeof photoLayerSchema>;
 export type Place = z.infer<typeof placeSchema>;
 export type Card = z.infer<typeof cardSchema>;
-export type CardKind = Card['kind'];
+export type CardKind = (typeof CARD_KINDS)[number];
+export type CardTextField = (typeof CARD_TEXT_FIELDS)[number];
 export type CardLayout = Card['layout'];
 export type DateMode = Card['dateMode'];
 export type Direction = (typeof DIRECTIONS)[number];
 
 export const FULL_CROP: Crop = { x: 0, y: 0, w: 1, h: 1 };
+
+export function getLayerLimit(kind: CardKind): number {
+  return kind === 'route' ? MAX_STEP_COUNT : 1;
+}

@@ -1,18 +1,14 @@
 import {
   FULL_CROP,
-  MAX_STEP_COUNT,
+  getLayerLimit,
   type Annotation,
   type Card,
+  type CardTextField,
   type PhotoLayer,
-  type Place,
 } from './card';
-import { areCoordinatesValid, normalizeCoordinates } from './coordinates';
 import type { StoredPhoto } from './createCard';
-import { buildMapsLink } from './mapsLink';
 import { findTemplate } from './templates';
 import { TEXT_LIMITS, truncateText } from './text';
-
-export type CardTextField = 'title' | 'landmark' | 'note';
 
 export function markEdited(card: Card, updatedAt: string): Card {
   return { ...card, status: 'draft', updatedAt };
@@ -28,12 +24,10 @@ export function insertTextLine(card: Card, field: CardTextField, line: string): 
   return setTextField(card, field, field === 'note' && card.note ? `${card.note}\n${line}` : line);
 }
 
-const getLayerLimit = ({ kind }: Card) => (kind === 'route' ? MAX_STEP_COUNT : 1);
-
 /** Returns `card` unchanged when `layers` is empty or has more entries than its kind allows. */
 export function setLayers(card: Card, layers: PhotoLayer[]): Card {
   const [firstLayer, ...otherLayers] = layers;
-  if (!firstLayer || layers.length > getLayerLimit(card)) return card;
+  if (!firstLayer || layers.length > getLayerLimit(card.kind)) return card;
   return { ...card, layers: [firstLayer, ...otherLayers] };
 }
 
@@ -58,7 +52,15 @@ export function updateLayer(
 }
 
 export function addSteps(card: Card, layers: PhotoLayer[]): Card {
-  return setLayers(card, [...card.layers, ...layers].slice(0, getLayerLimit(card)));
+  return setLayers(card, [...card.layers, ...layers].slice(0, getLayerLimit(card.kind)));
+}
+
+/** Sets the direction of the last of several steps to `arrive`. */
+export function markArrival(card: Card): Card {
+  const lastStep = card.layers.slice(1).at(-1);
+  return lastStep
+    ? updateLayer(card, lastStep.id, (layer) => ({ ...layer, direction: 'arrive' }))
+    : card;
 }
 
 export function removeStep(card: Card, layerId: string): Card {
@@ -101,28 +103,4 @@ export function getNextAnnotationColor(card: Card, defaultColor: string): string
     .flatMap((layer) => layer.annotations)
     .findLast(({ type }) => type !== 'mosaic');
   return latestAnnotation?.color ?? findTemplate(card.templateId)?.defaultColor ?? defaultColor;
-}
-
-export type PlaceFields = Pick<Place, 'name' | 'address' | 'lat' | 'lon' | 'providerRef'>;
-
-export function createPlace(id: string, fields: PlaceFields): Place {
-  const coordinates = normalizeCoordinates(fields);
-  if (!areCoordinatesValid(coordinates)) {
-    throw new RangeError(`lat ${fields.lat} must be within ±90 and lon ${fields.lon} finite.`);
-  }
-  const name = truncateText(fields.name.trim(), TEXT_LIMITS.placeName);
-  return {
-    id,
-    name,
-    address: truncateText(fields.address.trim(), TEXT_LIMITS.placeAddress),
-    ...coordinates,
-    mapImageUri: null,
-    mapsLink: buildMapsLink(coordinates, name),
-    providerRef: fields.providerRef,
-  };
-}
-
-/** Every confirmed pin has a new id, so a late map image never attaches to a newer pin. */
-export function attachMapImage(card: Card, placeId: string, mapImageUri: string): Card {
-  return card.place?.id === placeId ? { ...card, place: { ...card.place, mapImageUri } } : card;
 }

@@ -1,8 +1,8 @@
-import { containsPoint, getAnnotationFields, getRectCenter } from './annotations/annotationBox';
+import { containsPoint, getAnnotationFields } from './annotations/annotationBox';
 import type { Annotation, PhotoLayer } from './card';
 import { addAnnotations } from './cardEdits';
 import { getCropRect } from './cropRect';
-import { clamp, type Rect } from './geometry';
+import { clamp, getRectCenter, type Rect } from './geometry';
 
 /** Fractions of a face box. A detector's tight box leaves hair, ears and chin recognisable. */
 const FACE_PADDING = { side: 0.3, top: 0.5, bottom: 0.3 };

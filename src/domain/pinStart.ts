@@ -1,5 +1,5 @@
-import type { PlaceFields } from './cardEdits';
 import type { Coordinates } from './coordinates';
+import type { PlaceFields } from './place';
 
 /** What Pin adjust opens with. */
 export interface PinStart extends PlaceFields {

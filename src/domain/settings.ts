@@ -3,17 +3,7 @@ import * as z from 'zod/mini';
 import { ANNOTATION_COLORS } from './annotationColors';
 import { colorSchema } from './card';
 import { LANGUAGE_CODES } from './language';
-
-/** Where the photos that the user is about to take or pick belong. */
-const photoTargetSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('newCard'),
-    kind: z.enum(['meeting', 'route']),
-    templateId: z.nullable(z.string()),
-  }),
-  z.object({ type: z.literal('newSteps'), cardId: z.string(), limit: z.number() }),
-  z.object({ type: z.literal('replacement'), cardId: z.string(), layerId: z.string() }),
-]);
+import { photoTargetSchema } from './photoTarget';
 
 /** A missing or invalid value falls back to its default. */
 export const settingsSchema = z.object({
@@ -26,4 +16,3 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type PhotoTarget = z.infer<typeof photoTargetSchema>;

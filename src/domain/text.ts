@@ -53,3 +53,10 @@ const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
 export function containsCjk(text: string): boolean {
   return CJK_PATTERN.test(text);
 }
+
+export function applyReplacements(text: string, replacements: [RegExp, string][]): string {
+  return replacements.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}

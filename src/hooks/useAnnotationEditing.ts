@@ -16,7 +16,7 @@ import { getCropRect } from '../domain/cropRect';
 import { TEXT_LIMITS, truncateText } from '../domain/text';
 import { changeLabelText } from '../rendering/annotations/changeLabelText';
 import { measureMosaicColor } from '../rendering/annotations/measureMosaicColor';
-import { useEditedLayer } from './useDraft';
+import { useEditedLayer } from './useOpenCard';
 import { useTextContext } from './useTextContext';
 
 export type AnnotationEditing = ReturnType<typeof useAnnotationEditing>;
@@ -34,7 +34,7 @@ export function useAnnotationEditing() {
     drafts.editCard((card) => updateLayer(card, layer.id, update));
 
   /** A mosaic takes the colour of the pixels around it. */
-  function matchSurroundings(annotation: Annotation): Annotation {
+  function updateMosaicColor(annotation: Annotation): Annotation {
     if (annotation.type !== 'mosaic' || photo.status !== 'ready') return annotation;
     return { ...annotation, color: measureMosaicColor(photo.image, layer, annotation) };
   }
@@ -55,18 +55,18 @@ export function useAnnotationEditing() {
     const fittedAnnotation =
       type === 'text'
         ? changeLabelText(annotation, layer, labelText, textContext)
-        : matchSurroundings(annotation);
+        : updateMosaicColor(annotation);
     editLayer((current) => addAnnotations(current, [fittedAnnotation]));
     selectAnnotation(annotation.id);
   }
 
   const changeAnnotation = (annotation: Annotation) =>
-    editLayer((current) => replaceAnnotation(current, matchSurroundings(annotation)));
+    editLayer((current) => replaceAnnotation(current, updateMosaicColor(annotation)));
 
   const deleteAnnotation = (id: string) => editLayer((current) => removeAnnotation(current, id));
 
   /** A label without text is deleted. */
-  function setLabelText(annotation: Annotation, text: string) {
+  function commitLabelText(annotation: Annotation, text: string) {
     if (text.trim() === '') deleteAnnotation(annotation.id);
     else changeAnnotation(changeLabelText(annotation, layer, text.trim(), textContext));
   }
@@ -79,6 +79,6 @@ export function useAnnotationEditing() {
     addAnnotation,
     changeAnnotation,
     deleteAnnotation,
-    setLabelText,
+    commitLabelText,
   };
 }

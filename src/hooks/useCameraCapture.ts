@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '../contexts/RuntimeContext';
-import type { PhotoTarget } from '../domain/settings';
+import type { PhotoTarget } from '../domain/photoTarget';
 import type { ViewfinderHandle, ViewfinderProps } from '../services/photos';
 import { useAction } from './useAction';
 import { useIsMounted } from './useIsMounted';
@@ -20,7 +20,7 @@ export function useCameraCapture(target: PhotoTarget) {
   const [flashMode, setFlashMode] = useState<FlashMode>('off');
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
 
-  // A retaken or abandoned photo must not stay in the cache directory.
+  // The photo stays until it is retaken or the screen closes, so a failed import can be repeated.
   useEffect(() => {
     if (capturedUri) return () => void incomingFiles.discardFile(capturedUri);
   }, [capturedUri, incomingFiles]);
@@ -32,10 +32,9 @@ export function useCameraCapture(target: PhotoTarget) {
     else await incomingFiles.discardFile(uri);
   });
 
-  const acceptPhoto = useAction(async () => {
-    await importUris(target, capturedUri ? [capturedUri] : []);
-    setCapturedUri(null);
-  });
+  const acceptPhoto = useAction(() =>
+    importUris(target, capturedUri ? [capturedUri] : [], { keepsFiles: true }),
+  );
 
   const viewfinderProps: ViewfinderProps = {
     ref: viewfinderRef,

@@ -3,18 +3,19 @@ import { useId, useState } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { DateMode } from '../domain/card';
 import { combineDateAndTime, getNextFullHour } from '../domain/localDateTime';
-import { useOpenCard } from './useDraft';
+import { useOpenCard } from './useOpenCard';
 
 /** The open card's date and time. All changes made through one instance are one undo step. */
 export function useCardDateTime() {
   const { drafts } = useRuntime();
   const card = useOpenCard();
   const mergeKey = useId();
-  const [suggestedDateTime] = useState(() => getNextFullHour(new Date()));
+  // Shown while the card has no value; it also restores the value after None.
+  const [suggestedDateTime, setSuggestedDateTime] = useState(() => getNextFullHour(new Date()));
   const { dateMode } = card;
   const dateTime = card.dateTime ?? suggestedDateTime;
 
-  const update = (mode: DateMode, value: string) =>
+  const updateDateTime = (mode: DateMode, value: string) =>
     drafts.editCard(
       (current) => ({ ...current, dateMode: mode, dateTime: mode === 'none' ? null : value }),
       mergeKey,
@@ -23,11 +24,14 @@ export function useCardDateTime() {
   return {
     dateMode,
     dateTime,
-    setMode: (mode: DateMode) => update(mode, dateTime),
+    setMode(mode: DateMode) {
+      setSuggestedDateTime(dateTime);
+      updateDateTime(mode, dateTime);
+    },
     setDate: (source: string) =>
-      update(dateMode === 'none' ? 'both' : dateMode, combineDateAndTime(source, dateTime)),
-    setTime: (source: string) => update(dateMode, combineDateAndTime(dateTime, source)),
+      updateDateTime(dateMode === 'none' ? 'both' : dateMode, combineDateAndTime(source, dateTime)),
+    setTime: (source: string) => updateDateTime(dateMode, combineDateAndTime(dateTime, source)),
     /** Stores the displayed value, which is only a suggestion until the user has changed something. */
-    confirm: () => update(dateMode, dateTime),
+    confirmDateTime: () => updateDateTime(dateMode, dateTime),
   };
 }

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { useState } from 'react';
 
 import { useRuntime } from '../contexts/RuntimeContext';
@@ -5,7 +6,7 @@ import { FULL_CROP } from '../domain/card';
 import { updateLayer } from '../domain/cardEdits';
 import { applyCrop } from '../domain/crop/applyCrop';
 import { fitCropToRatio, type CropRatio } from '../domain/crop/cropRatios';
-import { useEditedLayer } from './useDraft';
+import { useEditedLayer } from './useOpenCard';
 
 /** The crop being chosen for the edited layer. The card changes only on `commitCrop`. */
 export function useCropSelection() {
@@ -28,7 +29,7 @@ export function useCropSelection() {
       setCrop(FULL_CROP);
     },
     commitCrop() {
-      if (crop === layer.crop) return;
+      if (dequal(crop, layer.crop)) return;
       drafts.editCard((card) => updateLayer(card, layer.id, (current) => applyCrop(current, crop)));
     },
   };

@@ -3,7 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { PhotoLayer } from '../domain/card';
 import { isFaceVisible } from '../domain/faces';
-import { getFaceQuery } from './useFaceHiding';
+import { getFaceQuery } from './faceQuery';
 
 /** Counts, in the background, the faces that no mosaic covers. */
 export function useFaceCheck(layers: PhotoLayer[]) {

@@ -1,30 +1,14 @@
-import { queryOptions } from '@tanstack/react-query';
-import { Mutex } from 'async-mutex';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { PhotoLayer } from '../domain/card';
 import { findLayer, updateLayer } from '../domain/cardEdits';
-import { getCropRect } from '../domain/cropRect';
 import { coverFaces, createFaceMosaic, type FaceCover } from '../domain/faces';
 import { measureMosaicColor } from '../rendering/annotations/measureMosaicColor';
-import type { Vision } from '../services/vision';
+import { getFaceQuery } from './faceQuery';
 import { useAction } from './useAction';
 import { useIsMounted } from './useIsMounted';
 import { useUndoToast } from './useUndoToast';
-
-/** Each detection decodes a full photo, so a route's steps are detected one at a time. */
-const detectionMutex = new Mutex();
-
-/** The Faces tool and the check in Preview share one result per photo and crop. */
-export function getFaceQuery(vision: Vision, layer: PhotoLayer) {
-  const region = { path: layer.sourceUri, rect: getCropRect(layer) };
-  return queryOptions({
-    queryKey: ['faces', region],
-    queryFn: () => detectionMutex.runExclusive(() => vision.detectFaces(region)),
-    staleTime: Infinity,
-  });
-}
 
 /** Returns the action that covers the visible faces of the given layers, as one undo step. */
 export function useFaceHiding() {

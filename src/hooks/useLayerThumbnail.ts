@@ -7,7 +7,7 @@ import type { PhotoLayer } from '../domain/card';
 import { getPhotoAppearance } from '../domain/cardEdits';
 import { useLocale } from './useLocale';
 
-const THUMBNAIL_EDGE = 320;
+const LAYER_THUMBNAIL_EDGE = 320;
 
 /** Keeps a route's steps from decoding their photos at the same time. */
 const decodeMutex = new Mutex();
@@ -20,7 +20,7 @@ export function useLayerThumbnail(layer: PhotoLayer) {
     queryKey: ['thumbnail', getPhotoAppearance(layer), language],
     queryFn: async () => {
       const bytes = await decodeMutex.runExclusive(() =>
-        renderer.renderThumbnail(layer, language, THUMBNAIL_EDGE),
+        renderer.renderThumbnail(layer, language, LAYER_THUMBNAIL_EDGE),
       );
       return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
     },

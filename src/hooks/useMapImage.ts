@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { Place } from '../domain/card';
-import { attachMapImage } from '../domain/cardEdits';
+import { attachMapImage } from '../domain/place';
 import { withTimeout } from '../services/withTimeout';
 import { useIsOffline } from './useIsOffline';
 
@@ -13,7 +13,7 @@ const MUTATION_KEY = ['mapImage'];
 /** Downloads the open card's map image. A download continues after the card has closed. */
 export function useMapImage() {
   const { t } = useTranslation();
-  const { cards, drafts, overlays, services } = useRuntime();
+  const { cards, drafts, overlays, queryClient, services } = useRuntime();
   const isOffline = useIsOffline();
 
   async function downloadMapImage({ id, lat, lon }: Place) {
@@ -41,8 +41,18 @@ export function useMapImage() {
     },
   });
 
+  /** Resolves when no download is running, at the latest after the timeout. */
+  async function waitForDownloads() {
+    while (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) {
+      await new Promise<void>((resolve) => {
+        const unsubscribe = queryClient.getMutationCache().subscribe(() => resolve(unsubscribe()));
+      });
+    }
+  }
+
   return {
     requestMapImage: mutation.mutate,
+    waitForDownloads,
     isDownloading: useIsMutating({ mutationKey: MUTATION_KEY }) > 0,
   };
 }

@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../contexts/RuntimeContext';
-import { MAX_STEP_COUNT } from '../domain/card';
-import type { PhotoTarget } from '../domain/settings';
+import { getPhotoLimit, type PhotoTarget } from '../domain/photoTarget';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useErrorToast } from './useErrorToast';
-
-export function getPhotoLimit(target: PhotoTarget): number {
-  if (target.type === 'newSteps') return target.limit;
-  return target.type === 'newCard' && target.kind === 'route' ? MAX_STEP_COUNT : 1;
-}
 
 /** Imports incoming photos behind a progress overlay, then shows the card that received them. */
 export function usePhotoImport() {
@@ -18,10 +12,11 @@ export function usePhotoImport() {
   const { showCardEditor } = useAppNavigation();
   const showError = useErrorToast();
 
-  async function importUris(target: PhotoTarget, uris: string[]) {
+  async function importUris(...request: Parameters<typeof importPhotos>) {
+    const [, uris] = request;
     if (uris.length === 0) return;
     const { card, errors } = await overlays.runWithProgress(t('photoSource.importing'), () =>
-      importPhotos(target, uris),
+      importPhotos(...request),
     );
     if (card) showCardEditor(card.kind);
     if (errors.length > 0) showError(errors[0]);

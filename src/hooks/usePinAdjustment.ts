@@ -1,17 +1,17 @@
 import { useRef, useState } from 'react';
 
 import { useRuntime } from '../contexts/RuntimeContext';
-import { createPlace } from '../domain/cardEdits';
 import { measureDistance, normalizeCoordinates, type Coordinates } from '../domain/coordinates';
 import type { PinStart } from '../domain/pinStart';
+import { createPlace, setPlace } from '../domain/place';
 import { TEXT_LIMITS, truncateText } from '../domain/text';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import type { MapViewHandle } from '../services/places';
 import { useAction } from './useAction';
 import { useDeviceCoordinates } from './useDeviceCoordinates';
-import { useOpenCard } from './useDraft';
 import { useIsOffline } from './useIsOffline';
 import { useMapImage } from './useMapImage';
+import { useOpenCard } from './useOpenCard';
 
 export type PinAdjustment = ReturnType<typeof usePinAdjustment>;
 
@@ -40,8 +40,8 @@ export function usePinAdjustment(start: PinStart) {
     const coordinates = (await mapRef.current?.getCenter()) ?? center;
     const { providerRef } = start;
     const place = createPlace(services.createId(), { ...coordinates, name, address, providerRef });
-    drafts.editCard((card) => ({ ...card, place }));
-    requestMapImage(place);
+    drafts.editCard((card) => setPlace(card, place));
+    if (!drafts.getOpenCard()?.place?.mapImageUri) requestMapImage(place);
     showCardEditor(kind);
   });
 
@@ -51,7 +51,7 @@ export function usePinAdjustment(start: PinStart) {
     isMapAvailable: !isOffline && !hasMapFailed,
     center,
     movedMeters,
-    hasSpot: start.precision !== 'unknown' || movedMeters > 0,
+    hasCoordinates: start.precision !== 'unknown' || movedMeters > 0,
     name,
     address,
     setName,
@@ -59,6 +59,6 @@ export function usePinAdjustment(start: PinStart) {
     moveCenter,
     reportMapFailure: () => setHasMapFailed(true),
     locate,
-    confirmSpot: confirm.run,
+    confirmPlace: confirm.run,
   };
 }

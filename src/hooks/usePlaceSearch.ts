@@ -10,7 +10,8 @@ import { useIsOffline } from './useIsOffline';
 const SEARCH_TIMEOUT_MS = 8000;
 
 export type PlaceSearchState =
-  | { status: 'idle' | 'loading' | 'unavailable' }
+  | { status: 'idle' | 'loading' }
+  | { status: 'unavailable'; retry?(): void }
   | { status: 'coordinates'; location: Coordinates & { name: string | null } }
   | { status: 'invalidLocation'; reason: LocationTextFailure }
   | { status: 'results'; results: PlaceResult[]; isUpdating: boolean };
@@ -34,9 +35,10 @@ export function usePlaceSearch(text: string, origin: Coordinates | null): PlaceS
 
   if (location.ok) return { status: 'coordinates', location };
   if (!isName) return { status: 'invalidLocation', reason: location.reason };
+  // The product requires this message offline for any `PlaceSearch`, the bundled one included.
   if (isOffline) return { status: 'unavailable' };
   if (query === '') return { status: 'idle' };
-  if (search.isError) return { status: 'unavailable' };
+  if (search.isError) return { status: 'unavailable', retry: () => void search.refetch() };
   if (!search.data || (search.isPlaceholderData && search.data.length === 0)) {
     return { status: 'loading' };
   }

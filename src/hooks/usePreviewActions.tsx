@@ -6,18 +6,33 @@ import type { Card, CardLayout } from '../domain/card';
 import { formatCardDetails } from '../i18n/formatCardDetails';
 import { useAction } from './useAction';
 import { useCardSharing } from './useCardSharing';
+import { useIsMounted } from './useIsMounted';
 import { useLocale } from './useLocale';
+import { useMapImage } from './useMapImage';
 
 export function usePreviewActions(card: Card) {
   const { t } = useTranslation();
   const { drafts, overlays, services } = useRuntime();
   const { getCardLabels } = useLocale();
   const { shareCard, saveCardToPhotos } = useCardSharing();
+  const { waitForDownloads } = useMapImage();
+  const isMounted = useIsMounted();
 
-  const share = useAction(() => shareCard(card));
+  /** A map image that arrived later would replace the export while another app is reading it. */
+  async function waitForFinishedCard() {
+    await waitForDownloads();
+    return isMounted() ? drafts.getOpenCard() : undefined;
+  }
+
+  const share = useAction(async () => {
+    const finishedCard = await waitForFinishedCard();
+    if (finishedCard) await shareCard(finishedCard);
+  });
 
   const save = useAction(async () => {
-    if ((await saveCardToPhotos(card)) === 'saved') {
+    const finishedCard = await waitForFinishedCard();
+    if (!finishedCard) return;
+    if ((await saveCardToPhotos(finishedCard)) === 'saved') {
       overlays.showToast({ message: t('preview.saved'), icon: 'checkmark-circle-outline' });
     } else {
       overlays.openSheet(
@@ -39,7 +54,9 @@ export function usePreviewActions(card: Card) {
     share,
     save,
     copyDetails,
-    setLayout: (layout: CardLayout) => drafts.editCard((current) => ({ ...current, layout })),
+    // Comparing the layouts is not an edit, but the choice is kept for the next share.
+    setLayout: (layout: CardLayout) =>
+      void drafts.amendCard(card.id, (current) => ({ ...current, layout })),
     toggleFavorite: () =>
       void drafts.amendCard(card.id, (current) => ({ ...current, isFavorite: !card.isFavorite })),
   };

@@ -1,18 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { CARDS_QUERY_KEY } from '../contexts/createRuntime';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { Coordinates } from '../domain/coordinates';
-import { useOpenCard } from './useDraft';
-
-export function useRecentPlaces() {
-  const { cards } = useRuntime();
-  const query = useQuery({
-    queryKey: [CARDS_QUERY_KEY, 'recentPlaces'],
-    queryFn: cards.listRecentPlaces,
-  });
-  return query.data ?? [];
-}
+import { useOpenCard } from './useOpenCard';
+import { useRecentPlaces } from './useRecentPlaces';
 
 /** Returns the device's position if already permitted, else the card's place, else the latest one. */
 export function useSearchOrigin(): Coordinates | null {

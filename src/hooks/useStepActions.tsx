@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePhotoSourceSheet } from '../components/photo/PhotoSourceSheet';
 import { DirectionSheet } from '../components/route/DirectionSheet';
 import { InstructionSheet } from '../components/route/InstructionSheet';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { Direction, PhotoLayer } from '../domain/card';
 import { moveStep, removeStep, updateLayer } from '../domain/cardEdits';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useOpenCard } from './useDraft';
+import { useOpenCard } from './useOpenCard';
+import { usePhotoSourceSheet } from './usePhotoSourceSheet';
 import { useUndoToast } from './useUndoToast';
 
 /** The actions of the route step at `index`. */

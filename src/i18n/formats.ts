@@ -20,7 +20,9 @@ const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 
 export function createFormatLocale(language: LanguageCode, device: DeviceLocale): FormatLocale {
-  const tag = device.regionCode ? `${language.replace('-BR', '')}-${device.regionCode}` : language;
+  const tag = device.regionCode
+    ? `${language.replace(/-[A-Z]{2}$/, '')}-${device.regionCode}`
+    : language;
   const uses24HourClock =
     device.uses24HourClock ??
     !new Intl.DateTimeFormat(tag, { hour: 'numeric' }).resolvedOptions().hour12;

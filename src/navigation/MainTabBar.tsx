@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { AppText } from '../components/ui/AppText';
@@ -8,7 +8,7 @@ import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { FLOATING_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../theme/themedStyles';
-import { isTabName, TAB_NAMES } from './routes';
+import { isTabName, TAB_NAMES, type TabName } from './routes';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarMetrics';
 
 const TABS = {
@@ -17,12 +17,22 @@ const TABS = {
   Settings: { icon: 'settings', labelKey: 'tabs.settings' },
 } as const;
 
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function MainTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useTabBarOffset();
   const currentName = state.routes[state.index]?.name;
   if (!isTabName(currentName)) return null;
+
+  function selectTab(name: TabName) {
+    // A list scrolls to its top when its own tab is pressed.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
 
   return (
     <View role="tablist" style={[styles.bar, { bottom }]}>
@@ -33,13 +43,13 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(labelKey)}
             isRepeatable
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(name)}
             style={styles.tab}
           >
             {isSelected && (

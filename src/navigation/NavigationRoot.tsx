@@ -36,7 +36,8 @@ export function NavigationRoot() {
       onReady={() => setIsReady(true)}
       onStateChange={handleStateChange}
     >
-      <View style={{ flex: 1 }} aria-hidden={isCovered}>
+      {/* Without `collapsable`, toggling `aria-hidden` would detach and reattach every screen. */}
+      <View style={{ flex: 1 }} collapsable={false} aria-hidden={isCovered}>
         <RootNavigator />
       </View>
       <ToastTimer />

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
+import type { PhotoTarget } from '../domain/photoTarget';
 import type { PinStart } from '../domain/pinStart';
-import type { PhotoTarget } from '../domain/settings';
 
 export type RouteParameters = {
   History: undefined;

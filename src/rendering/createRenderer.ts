@@ -17,7 +17,7 @@ import { rasterizeLayout } from './rasterizeLayout';
 import { createResizedPhotoCache } from './resizedPhotoCache';
 import type { Typography } from './typography';
 
-export interface ExportedImage extends Size {
+export interface RenderedImage extends Size {
   /** A JPEG without metadata. */
   bytes: Uint8Array;
 }
@@ -29,7 +29,7 @@ export interface Renderer {
   /** Resizes the photo of a meeting card ahead of its export, whose slowest part that is. */
   prepareMeetingPhoto(layer: PhotoLayer, layout: CardLayout): Promise<void>;
   /** Rejects when any photo fails. An unreadable map image only removes the map panel. */
-  renderExport(card: Card, labels: CardLabels): Promise<ExportedImage>;
+  renderExport(card: Card, labels: CardLabels): Promise<RenderedImage>;
   /** Returns a square JPEG of the annotated photo, `edgeLength` pixels wide. */
   renderThumbnail(
     layer: PhotoLayer,

@@ -22,6 +22,7 @@ export function CameraScreen({ route }: ScreenProps<'Camera'>) {
   const openLibrary = () => importFromLibrary.run(target);
   const hasFailed = capture.status === 'failed';
 
+  if (permission === 'undetermined') return <Screen header={null} background="canvasBackground" />;
   if (permission === 'granted' && !hasFailed) {
     return <CameraCapture capture={capture} onOpenLibrary={openLibrary} />;
   }

@@ -10,8 +10,8 @@ import { EditorHint } from '../components/editor/EditorHint';
 import { EditorTools } from '../components/editor/EditorTools';
 import { Screen } from '../components/ui/Screen';
 import { useAnnotationEditing } from '../hooks/useAnnotationEditing';
-import { useEditedStepNumber } from '../hooks/useDraft';
 import { useEditorHints } from '../hooks/useEditorHints';
+import { useEditedStepNumber } from '../hooks/useOpenCard';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const HINTS = {

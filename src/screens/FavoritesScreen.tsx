@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../components/home/CardList';
-import { APP_NAME, PageHeading } from '../components/ui/Headings';
+import { PageHeading } from '../components/ui/Headings';
 import { TabScreen } from '../components/ui/TabScreen';
 import { useCardList } from '../hooks/useCardList';
+import { APP_NAME } from '../theme/brand';
 
 export function FavoritesScreen() {
   const { t } = useTranslation();

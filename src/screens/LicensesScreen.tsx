@@ -17,12 +17,12 @@ const SECTIONS = [
     sources: [
       {
         name: '© Mapbox',
-        licence: 'Mapbox Terms of Service',
+        license: 'Mapbox Terms of Service',
         url: 'https://www.mapbox.com/about/maps',
       },
       {
         name: '© OpenStreetMap contributors',
-        licence: 'ODbL 1.0',
+        license: 'ODbL 1.0',
         url: 'https://www.openstreetmap.org/copyright',
       },
     ],
@@ -32,10 +32,10 @@ const SECTIONS = [
     sources: [
       {
         name: 'Sora',
-        licence: 'SIL Open Font License 1.1',
+        license: 'SIL Open Font License 1.1',
         url: 'https://github.com/sora-xor/sora-font',
       },
-      { name: 'Ionicons', licence: 'MIT', url: 'https://ionic.io/ionicons' },
+      { name: 'Ionicons', license: 'MIT', url: 'https://ionic.io/ionicons' },
     ],
   },
 ] as const;
@@ -49,11 +49,11 @@ export function LicensesScreen() {
           <Fragment key={titleKey}>
             <SectionHeading title={t(titleKey)} />
             <Group>
-              {sources.map(({ name, licence, url }) => (
+              {sources.map(({ name, license, url }) => (
                 <Row
                   key={name}
                   title={name}
-                  subtitle={`${licence}\n${url.replace('https://', '')}`}
+                  subtitle={`${license}\n${url.replace('https://', '')}`}
                 />
               ))}
             </Group>

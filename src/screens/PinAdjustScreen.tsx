@@ -31,7 +31,9 @@ export function PinAdjustScreen({ navigation, route }: ScreenProps<'PinAdjust'>)
             <CenteredMessage
               icon="cloud-offline-outline"
               title={t('pin.mapUnavailableTitle')}
-              message={t(pin.hasSpot ? 'pin.mapUnavailableMessage' : 'pin.mapUnavailableNoSpot')}
+              message={t(
+                pin.hasCoordinates ? 'pin.mapUnavailableMessage' : 'pin.mapUnavailableNoSpot',
+              )}
             />
           </View>
         )}

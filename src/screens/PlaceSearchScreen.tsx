@@ -11,7 +11,8 @@ import { SearchField } from '../components/ui/SearchField';
 import type { PinStart } from '../domain/pinStart';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
-import { useRecentPlaces, useSearchOrigin } from '../hooks/useSearchOrigin';
+import { useRecentPlaces } from '../hooks/useRecentPlaces';
+import { useSearchOrigin } from '../hooks/useSearchOrigin';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>) {

@@ -10,7 +10,8 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { CARD_LAYOUTS } from '../domain/card';
 import { useCardExport } from '../hooks/useCardExport';
-import { useOpenCard } from '../hooks/useDraft';
+import { useFaceHiding } from '../hooks/useFaceHiding';
+import { useOpenCard } from '../hooks/useOpenCard';
 import { usePreviewActions } from '../hooks/usePreviewActions';
 import { SPACING } from '../theme/metrics';
 
@@ -19,6 +20,9 @@ export function PreviewScreen() {
   const card = useOpenCard();
   const cardExport = useCardExport(card);
   const actions = usePreviewActions(card);
+  const faceHiding = useFaceHiding();
+  // After a tap on Hide, the user expects the faces to be covered in whatever is sent.
+  const canExport = cardExport.error === null && !faceHiding.isRunning;
 
   return (
     <Screen
@@ -34,7 +38,7 @@ export function PreviewScreen() {
           }
         />
       }
-      footer={<ExportButtons actions={actions} hasExportFailed={cardExport.error !== null} />}
+      footer={<ExportButtons actions={actions} canExport={canExport} />}
     >
       <ScrollView
         style={styles.options}
@@ -47,7 +51,7 @@ export function PreviewScreen() {
           getLabel={(layout) => t(`layout.${layout}`)}
           onSelect={actions.setLayout}
         />
-        <PreviewNotices card={card} />
+        <PreviewNotices card={card} faceHiding={faceHiding} />
       </ScrollView>
       <ExportView {...cardExport} />
     </Screen>

@@ -13,7 +13,7 @@ import { Screen } from '../components/ui/Screen';
 import { useContentPadding } from '../components/ui/ScrollingContent';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { moveStep } from '../domain/cardEdits';
-import { useOpenCard } from '../hooks/useDraft';
+import { useOpenCard } from '../hooks/useOpenCard';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { SPACING } from '../theme/metrics';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PreferencesGroup } from '../components/settings/PreferencesGroup';
 import { PrivacyGroup } from '../components/settings/PrivacyGroup';
 import { Group } from '../components/ui/Group';
-import { APP_NAME, PageHeading, SectionHeading } from '../components/ui/Headings';
+import { PageHeading, SectionHeading } from '../components/ui/Headings';
 import { Icon } from '../components/ui/Icon';
 import { Row } from '../components/ui/Row';
 import { ScrollingContent } from '../components/ui/ScrollingContent';
@@ -11,6 +11,7 @@ import { TabScreen } from '../components/ui/TabScreen';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { useTabBarClearance } from '../navigation/tabBarMetrics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { APP_NAME } from '../theme/brand';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import type { Rect } from '../domain/geometry';
-import type { RecognizedLine, TextScript } from '../domain/recognizedText';
-
-export type { RecognizedLine, TextScript };
+import type { RecognizedLine } from '../domain/recognizedText';
 
 /** A region, in source pixels, of the sandbox photo at `path`. */
 export interface PhotoRegion {

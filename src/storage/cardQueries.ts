@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { placeSchema, type Place } from '../domain/card';
+import { CARD_KINDS, placeSchema, type Place } from '../domain/card';
 import { foldText } from '../domain/text';
 import type { SqlDatabase, SqlValue } from '../services/sqlDatabase';
 import { toSqlText } from './database';
@@ -12,7 +12,7 @@ const MAX_SEARCH_WORD_COUNT = 20;
 /** An invalid value becomes a blank, so that a damaged card stays listed and can be deleted. */
 const cardSummarySchema = z.object({
   id: z.string(),
-  kind: z.catch(z.enum(['meeting', 'route']), 'meeting'),
+  kind: z.catch(z.enum(CARD_KINDS), 'meeting'),
   title: z.catch(z.string(), ''),
   placeName: z.catch(z.string(), ''),
   status: z.catch(z.enum(['draft', 'exported']), 'draft'),

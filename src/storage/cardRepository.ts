@@ -137,7 +137,7 @@ export function createCardRepository(
     for (const cardId of await cardFiles.listPendingCleanups()) await removeUnusedFiles(cardId);
   }
 
-  function serialize<Arguments extends unknown[], Result>(
+  function wrapWithMutex<Arguments extends unknown[], Result>(
     operation: (...args: Arguments) => Promise<Result>,
   ) {
     return (...args: Arguments) => mutex.runExclusive(() => operation(...args));
@@ -147,13 +147,13 @@ export function createCardRepository(
     listCards: (filter, lastSummary) =>
       database.read((sql) => selectCardSummaries(sql, filter, lastSummary)),
     listRecentPlaces: () => database.read(selectRecentPlaces),
-    loadCard: serialize(loadCard),
-    saveCard: serialize(saveCard),
-    duplicateCard: serialize(duplicateCard),
-    deleteCard: serialize(deleteCard),
-    addFile: serialize(cardFiles.addFile),
-    replaceExport: serialize(cardFiles.replaceExport),
-    removeUnusedFiles: serialize(removeUnusedFiles),
-    removeOrphanFiles: serialize(removeOrphanFiles),
+    loadCard: wrapWithMutex(loadCard),
+    saveCard: wrapWithMutex(saveCard),
+    duplicateCard: wrapWithMutex(duplicateCard),
+    deleteCard: wrapWithMutex(deleteCard),
+    addFile: wrapWithMutex(cardFiles.addFile),
+    replaceExport: wrapWithMutex(cardFiles.replaceExport),
+    removeUnusedFiles: wrapWithMutex(removeUnusedFiles),
+    removeOrphanFiles: wrapWithMutex(removeOrphanFiles),
   };
 }

@@ -47,8 +47,10 @@ async function migrateDatabase(sql: SqlDatabase) {
 }
 
 export async function prepareDatabase(sql: SqlDatabase): Promise<Database> {
-  await sql.execAsync('PRAGMA foreign_keys = ON');
+  // A migration that rebuilds a table drops the old one, which must not cascade to other tables.
+  await sql.execAsync('PRAGMA foreign_keys = OFF');
   await migrateDatabase(sql);
+  await sql.execAsync('PRAGMA foreign_keys = ON');
   const mutex = new Mutex();
   return {
     read: (operation) => mutex.runExclusive(() => operation(sql)),

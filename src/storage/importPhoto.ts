@@ -45,7 +45,7 @@ async function convertPhoto(incomingFiles: IncomingFiles, uri: string): Promise<
   return { bytes: format === 'png' ? flattenToJpeg(converted) : converted, width, height };
 }
 
-/** Converts an incoming file to an upright JPEG without metadata, and deletes the incoming file. */
+/** Converts an incoming file to an upright JPEG without metadata. */
 export async function importPhoto(
   incomingFiles: IncomingFiles,
   uri: string,
@@ -55,7 +55,5 @@ export async function importPhoto(
   } catch (error) {
     if (error instanceof ImageTooLargeError || error instanceof StorageFullError) throw error;
     throw new UnreadableImageError('The incoming file could not be converted.', { cause: error });
-  } finally {
-    await incomingFiles.discardFile(uri);
   }
 }

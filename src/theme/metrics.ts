@@ -1,8 +1,9 @@
 import { FONT_FAMILIES } from './fonts';
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export { MIN_TOUCH_SIZE } from '../domain/annotations/handles';
+
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const RADIUS = { field: 12, row: 14, tile: 18, sheet: 28, pill: 999 } as const;
-export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.45;
 export const FLOATING_SHADOW = '0 6px 16px rgba(20, 17, 15, 0.18)';
 export const TRANSITION_DURATION_MS = 180;

@@ -12,6 +12,6 @@ test('12: a Korean device gets a Korean interface and Korean dates', async () =>
 
   await launchApp(phone);
 
-  expect(screen.getByRole('tab', { name: '즐겨찾기' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '즐겨찾기' })).toBeOnTheScreen();
   expect(await screen.findByText(/^2024년 3월 [45]일/)).toBeOnTheScreen();
 });

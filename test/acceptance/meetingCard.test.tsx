@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
-  flushUpdates,
+  chooseCentralStation,
   launchApp,
   openPreview,
   press,
+  pressElement,
   readStoredCard,
   relaunchApp,
   setCondition,
@@ -12,7 +13,6 @@ import {
   shareCard,
   startMeetingCard,
   waitForEditor,
-  chooseCentralStation,
 } from '../support/appDriver';
 import { rotateSelection } from '../support/canvasGestures';
 import { decodeQrCode } from '../support/qrDecoder';
@@ -59,8 +59,7 @@ test('4: Faces hides two faces, and one Undo removes both mosaics', async () => 
   const mosaic = { type: 'mosaic', source: 'faceDetect' };
   expect((await readStoredCard(phone)).layers[0].annotations).toMatchObject([mosaic, mosaic]);
 
-  fireEvent.press(screen.getByText('Undo'));
-  await flushUpdates();
+  await pressElement(screen.getByText('Undo'));
   expect((await readStoredCard(phone)).layers[0].annotations).toEqual([]);
 });
 
@@ -116,14 +115,14 @@ test('11: a starred card that is deleted leaves History and Favorites', async ()
   await setTitle('West Exit');
   await press('Back');
   await press('Favorite', 'switch');
-  await press('Favorites', 'tab');
+  await press('Favorites');
   expect(await screen.findByRole('button', { name: /^West Exit/ })).toBeOnTheScreen();
-  await press('History', 'tab');
+  await press('History');
 
-  fireEvent.press(screen.getAllByTestId('swipe-delete', { includeHiddenElements: true })[0]);
+  await pressElement(screen.getAllByTestId('swipe-delete', { includeHiddenElements: true })[0]);
   await press('Delete');
 
   expect(await screen.findByText('No cards yet — start from a photo')).toBeOnTheScreen();
-  await press('Favorites', 'tab');
+  await press('Favorites');
   expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { Card } from '../../src/domain/card';
-import { attachMapImage } from '../../src/domain/cardEdits';
+import { attachMapImage } from '../../src/domain/place';
 import { buildPlace } from '../support/cardFactory';
 import {
   addAnnotation,

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { DIRECTIONS, type Card, type PhotoLayer } from '../../src/domain/card';
 import * as edits from '../../src/domain/cardEdits';
 import { applyCrop } from '../../src/domain/crop/applyCrop';
+import { createPlace } from '../../src/domain/place';
 import { buildAnnotation, createTestId } from '../support/cardFactory';
 import {
   ALL_CARDS,
@@ -93,7 +94,7 @@ const action = fc.oneof(
     return importFiles(app, { type: 'replacement', cardId: card.id, layerId }, [photo]);
   }),
   defineAction('setPlace', [placeFields], (app, fields) =>
-    setPlaceWithMap(app, photo, edits.createPlace(createTestId(), fields)),
+    setPlaceWithMap(app, photo, createPlace(createTestId(), fields)),
   ),
   { weight: 3, arbitrary: defineAction('undo', [], (app) => app.drafts.undoEdit()) },
   { weight: 2, arbitrary: defineAction('redo', [], (app) => app.drafts.redoEdit()) },

@@ -2,7 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppState } from 'react-native';
 
 import { App } from '../../src/App';
-import { layOutCanvas } from './canvasGestures';
+import { layoutCanvas } from './canvasGestures';
+import { createSolidJpeg } from './testImages';
 import { createTestPhone, readSample, type TestPhone } from './testPhone';
 
 const FLUSHED_TICK_COUNT = 6;
@@ -27,10 +28,21 @@ export async function relaunchApp(phone: TestPhone) {
   return launchApp(phone);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+let lastTapTime = 0;
+
+/** Taps `element`, `delayMs` after the previous tap by the event's clock and at the same point. */
+export async function pressElement(
+  element: ReturnType<typeof screen.getByRole>,
+  { delayMs = 1000 } = {},
+) {
+  lastTapTime += delayMs;
+  const event = { timeStamp: lastTapTime, nativeEvent: { pageX: 0, pageY: 0 } };
+  await act(async () => fireEvent.press(element, event));
   await flushUpdates();
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  await pressElement(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function typeText(label: string, text: string) {
@@ -54,7 +66,7 @@ export async function pickFromLibrary(phone: TestPhone, files: Uint8Array[]) {
 
 export async function waitForEditor() {
   await screen.findByTestId('editor-canvas');
-  layOutCanvas();
+  layoutCanvas();
 }
 
 /** Goes from Home to the Editor of a new meeting card. */
@@ -68,6 +80,13 @@ export async function startMeetingCard(photo?: Uint8Array, phone = createTestPho
   await launchApp(phone);
   await addMeetingCard(phone, photo);
   return phone;
+}
+
+export const createBlankPhoto = () => createSolidJpeg({ width: 400, height: 300 });
+
+/** Starts a meeting card on a small photo without faces or text. */
+export async function startBlankCard(phone = createTestPhone()) {
+  return startMeetingCard(await createBlankPhoto(), phone);
 }
 
 export async function startRouteCard(photos: Uint8Array[], phone = createTestPhone()) {

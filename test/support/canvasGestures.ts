@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -46,7 +47,7 @@ function fireDrag(testId: string, from: Point, to: Point) {
   );
 }
 
-export function layOutCanvas() {
+export function layoutCanvas() {
   fireLayout('editor-canvas');
 }
 
@@ -73,10 +74,34 @@ export function rotateSelection(degrees: number) {
   return fireContinuousGesture('editor-rotation', { rotation: 0 }, { rotation });
 }
 
-export function layOutCropCanvas() {
+export function layoutCropCanvas() {
   fireLayout('crop-canvas');
 }
 
 export function dragCropFrame(from: Point, to: Point) {
   return fireDrag('crop-drag', from, to);
+}
+
+/** Lets Reanimated run its mappers, which Jest schedules with timers. */
+export async function flushFrames() {
+  for (let count = 0; count < 4; count += 1) {
+    await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  }
+}
+
+/** Starts a gesture and leaves it active, which `fireGestureHandler` cannot do. */
+export async function startGesture(testId, payload = {}) {
+  const { handlerTag } = getByGestureTestId(testId);
+  const baseEvent = { handlerTag, numberOfPointers: 1, ...payload };
+  const emitEvent = (name, event) =>
+    act(async () => DeviceEventEmitter.emit(name, { ...baseEvent, ...event }));
+  const changeState = (oldState, state) =>
+    emitEvent('onGestureHandlerStateChange', { oldState, state });
+
+  await changeState(State.UNDETERMINED, State.BEGAN);
+  await changeState(State.BEGAN, State.ACTIVE);
+  return {
+    update: (event) => emitEvent('onGestureHandlerEvent', { state: State.ACTIVE, ...event }),
+    end: () => changeState(State.ACTIVE, State.END),
+  };
 }

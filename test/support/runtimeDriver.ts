@@ -1,7 +1,8 @@
 import { createRuntime } from '../../src/contexts/createRuntime';
 import type { Annotation, Card, CardKind, PhotoLayer } from '../../src/domain/card';
-import { addAnnotations, attachMapImage, updateLayer } from '../../src/domain/cardEdits';
-import type { PhotoTarget } from '../../src/domain/settings';
+import { addAnnotations, updateLayer } from '../../src/domain/cardEdits';
+import type { PhotoTarget } from '../../src/domain/photoTarget';
+import { attachMapImage } from '../../src/domain/place';
 import { createCardLabels } from '../../src/i18n/createCardLabels';
 import { buildAnnotation, buildPlace } from './cardFactory';
 import { interceptStorage } from './storageInterceptor';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const MAX_BYTECODE_BYTE_COUNT = 6_500_000;
+export const MAX_BYTECODE_BYTE_COUNT = 6_500_000;
 
 /** Source maps list modules by their path from the project root, with a leading slash. */
 const DEVELOPMENT_MODULE = /^\/(dev|test|e2e|bench|tools)\/|^\/src\/.*\/__tests__\//;

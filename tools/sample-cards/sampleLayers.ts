@@ -2,7 +2,6 @@ import { SAMPLE_SCENES, type SampleName } from '../../dev/samples/sampleScenes';
 import { ANNOTATION_COLORS } from '../../src/domain/annotationColors';
 import {
   ARROW_WIDTH_PER_STROKE,
-  fitAnnotationToRect,
   getAnnotationBox,
   setAnnotationBox,
 } from '../../src/domain/annotations/annotationBox';
@@ -38,19 +37,17 @@ export function defineCircle([x, y]: Position, width: number, height: number): A
   return (layer) => setAnnotationBox(createDefault('circle', layer), layer, box);
 }
 
-export function defineLabel(text: string, [x, y]: Position): AnnotationFactory {
+function defineLabel(text: string, [x, y]: Position): AnnotationFactory {
   return (layer) => {
     const label = createDefault('text', layer, text);
     return setAnnotationBox(label, layer, { ...getAnnotationBox(label, layer), center: { x, y } });
   };
 }
 
-export function defineMosaic([x, y]: Position, width: number, height: number): AnnotationFactory {
-  const rect = { x: x - width / 2, y: y - height / 2, width, height };
-  return (layer) => {
-    const mosaic = { ...createDefault('mosaic', layer), color: '#B9A58F' };
-    return fitAnnotationToRect(mosaic, rect, layer);
-  };
+function defineMosaic([x, y]: Position, width: number, height: number): AnnotationFactory {
+  const box = { center: { x, y }, width, height, rotation: 0 };
+  return (layer) =>
+    setAnnotationBox({ ...createDefault('mosaic', layer), color: '#B9A58F' }, layer, box);
 }
 
 export function buildSceneLayer(

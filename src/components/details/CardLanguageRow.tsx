@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useOpenCard } from '../../hooks/useDraft';
 import { useLocale } from '../../hooks/useLocale';
+import { useOpenCard } from '../../hooks/useOpenCard';
 import { LANGUAGE_NAMES } from '../../i18n/catalogs';
 import { LanguageSheet } from '../settings/LanguageSheet';
 import { IconBadge } from '../ui/IconBadge';

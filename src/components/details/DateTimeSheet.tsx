@@ -29,8 +29,8 @@ export function DateTimeSheet() {
   const { t } = useTranslation();
   const { DateTimePicker } = useRuntime().services;
   const locale = useLocale();
-  const closeThen = useSheetAction();
-  const { dateMode, dateTime, setMode, setDate, setTime, confirm } = useCardDateTime();
+  const createSheetAction = useSheetAction();
+  const { dateMode, dateTime, setMode, setDate, setTime, confirmDateTime } = useCardDateTime();
   const [openPart, setOpenPart] = useState<keyof typeof PARTS | null>(null);
   const [now] = useState(() => toLocalDateTime(new Date()));
 
@@ -69,7 +69,7 @@ export function DateTimeSheet() {
 
   return (
     <>
-      <SheetHeader title={t('dateTime.title')} onDone={closeThen(confirm)} />
+      <SheetHeader title={t('dateTime.title')} onDone={createSheetAction(confirmDateTime)} />
       <SegmentedControl
         values={DATE_MODES}
         selectedValue={dateMode}

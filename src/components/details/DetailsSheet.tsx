@@ -2,14 +2,13 @@ import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { CARD_TEXT_FIELDS } from '../../domain/card';
 import { setTextField } from '../../domain/cardEdits';
 import { findTemplate } from '../../domain/templates';
 import { TEXT_LIMITS } from '../../domain/text';
-import { useOpenCard } from '../../hooks/useDraft';
+import { useOpenCard } from '../../hooks/useOpenCard';
 import { SheetHeader } from '../ui/SheetParts';
 import { TextField } from '../ui/TextField';
-
-const FIELDS = ['title', 'landmark', 'note'] as const;
 
 /** Saves every keystroke, so no way of closing the sheet loses text. */
 export function DetailsSheet() {
@@ -28,7 +27,7 @@ export function DetailsSheet() {
   return (
     <>
       <SheetHeader title={t('details.title')} onDone={overlays.closeSheet} />
-      {FIELDS.map((field) => (
+      {CARD_TEXT_FIELDS.map((field) => (
         <TextField
           key={field}
           label={t(`details.fields.${field}`)}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { findTemplate } from '../../domain/templates';
-import { useOpenCard } from '../../hooks/useDraft';
+import { useOpenCard } from '../../hooks/useOpenCard';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';

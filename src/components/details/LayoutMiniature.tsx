@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
 
 import type { CardLayout, PhotoLayer } from '../../domain/card';
 import { LIGHT_PALETTE } from '../../theme/palette';

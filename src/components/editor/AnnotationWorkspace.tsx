@@ -29,7 +29,7 @@ export function AnnotationWorkspace({
     overlays.openSheet(
       <LabelSheet
         initialText={label.text ?? ''}
-        onCommit={(text) => editing.setLabelText(label, text)}
+        onCommit={(text) => editing.commitLabelText(label, text)}
       />,
     );
   }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useEditedPhoto } from '../../contexts/EditedPhotoContext';
-import { useOpenCard, useEditedLayer } from '../../hooks/useDraft';
+import { useOpenCard, useEditedLayer } from '../../hooks/useOpenCard';
+import { usePhotoSourceSheet } from '../../hooks/usePhotoSourceSheet';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { usePhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { Spinner } from '../ui/Spinner';
 

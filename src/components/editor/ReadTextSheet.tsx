@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { insertTextLine, type CardTextField } from '../../domain/cardEdits';
+import type { CardTextField } from '../../domain/card';
+import { insertTextLine } from '../../domain/cardEdits';
 import { countCodePoints, TEXT_LIMITS } from '../../domain/text';
-import { useEditedLayer, useOpenCard } from '../../hooks/useDraft';
+import { useEditedLayer, useOpenCard } from '../../hooks/useOpenCard';
 import { useRecognizedText } from '../../hooks/useRecognizedText';
 import { useSheetAction } from '../../hooks/useSheetAction';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -17,7 +18,7 @@ import { RecognizedLineRow } from './RecognizedLineRow';
 export function ReadTextSheet({ onSendToPhoto }: { onSendToPhoto(line: string): void }) {
   const { t } = useTranslation();
   const { drafts, overlays } = useRuntime();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   const { note } = useOpenCard();
   const { status, data: lines, refetch } = useRecognizedText(useEditedLayer());
   const [expandedIndex, setExpandedIndex] = useState(0);
@@ -63,8 +64,8 @@ export function ReadTextSheet({ onSendToPhoto }: { onSendToPhoto(line: string): 
           line={line}
           isExpanded={index === expandedIndex}
           onExpand={() => setExpandedIndex(index)}
-          onSendToField={closeThen((field) => sendToField(field, line))}
-          onSendToPhoto={closeThen(() => onSendToPhoto(line))}
+          onSendToField={createSheetAction((field) => sendToField(field, line))}
+          onSendToPhoto={createSheetAction(() => onSendToPhoto(line))}
         />
       ))}
     </>

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CardTextField } from '../../domain/cardEdits';
+import { CARD_TEXT_FIELDS, type CardTextField } from '../../domain/card';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Touchable } from '../ui/Touchable';
-
-const FIELDS = ['title', 'landmark', 'note'] as const;
 
 interface RecognizedLineRowProps {
   line: string;
@@ -29,7 +27,7 @@ export function RecognizedLineRow(props: RecognizedLineRowProps) {
       </Touchable>
       {isExpanded && (
         <View style={styles.targets}>
-          {FIELDS.map((field) => (
+          {CARD_TEXT_FIELDS.map((field) => (
             <Chip
               key={field}
               label={t(`details.fields.${field}`)}

@@ -13,7 +13,7 @@ interface CardActionsSheetProps {
 
 export function CardActionsSheet({ title, onShare, onDuplicate, onDelete }: CardActionsSheetProps) {
   const { t } = useTranslation();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   return (
     <>
       <SheetHeader title={title} />
@@ -21,13 +21,13 @@ export function CardActionsSheet({ title, onShare, onDuplicate, onDelete }: Card
         icon="share-outline"
         title={t('preview.share')}
         subtitle={t('cardList.shareHint')}
-        onPress={closeThen(onShare)}
+        onPress={createSheetAction(onShare)}
       />
       <ActionRow
         icon="copy-outline"
         title={t('cardList.duplicate')}
         subtitle={t('cardList.duplicateHint')}
-        onPress={closeThen(onDuplicate)}
+        onPress={createSheetAction(onDuplicate)}
       />
       <ActionRow icon="trash-outline" title={t('common.delete')} isDestructive onPress={onDelete} />
       <SheetCancelButton />

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { CardListState } from '../../hooks/useCardList';
@@ -22,6 +23,8 @@ interface CardListProps {
 export function CardList({ list, header, emptyState }: CardListProps) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding(useTabBarClearance());
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   const placeholders = {
     pending: <CardListSkeleton />,
@@ -43,6 +46,7 @@ export function CardList({ list, header, emptyState }: CardListProps) {
 
   return (
     <Animated.FlatList
+      ref={listRef}
       data={list.summaries}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -7,7 +7,7 @@ import { SheetCancelButton } from '../ui/SheetParts';
 
 export function DeleteCardSheet({ title, onConfirm }: { title: string; onConfirm(): void }) {
   const { t } = useTranslation();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   return (
     <>
       <EmptyState
@@ -16,7 +16,7 @@ export function DeleteCardSheet({ title, onConfirm }: { title: string; onConfirm
         title={t('cardList.deleteTitle')}
         message={t('cardList.deleteMessage', { title })}
       />
-      <Button label={t('common.delete')} variant="danger" onPress={closeThen(onConfirm)} />
+      <Button label={t('common.delete')} variant="danger" onPress={createSheetAction(onConfirm)} />
       <SheetCancelButton />
     </>
   );

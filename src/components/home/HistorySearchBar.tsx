@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import { SPACING } from '../../theme/metrics';
 import { SearchField } from '../ui/SearchField';
 import { TextButton } from '../ui/TextButton';
@@ -13,6 +15,7 @@ interface HistorySearchBarProps {
 
 export function HistorySearchBar({ query, onChange, onCancel }: HistorySearchBarProps) {
   const { t } = useTranslation();
+  useBackButton(onCancel, useIsFocused());
   return (
     <View style={styles.bar}>
       <View style={styles.field}>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePhotoSourceSheet } from '../../hooks/usePhotoSourceSheet';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
-import { usePhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { AdaptiveRow } from '../ui/AdaptiveRow';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

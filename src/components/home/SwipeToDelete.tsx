@@ -1,7 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import { useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, getSurfaceStyle } from '../../theme/themedStyles';
@@ -9,10 +9,25 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+/** Only one row shows Delete at a time. */
+let openRow: SwipeableMethods | null = null;
+
+function replaceOpenRow(row: SwipeableMethods | null) {
+  if (openRow !== row) openRow?.close();
+  openRow = row;
+}
+
 /** A row surface that reveals Delete on a swipe to the left. Screen readers use a row action. */
 export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const rowRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  function handleSwipeStart() {
+    replaceOpenRow(rowRef.current);
+    setIsSwiped(true);
+  }
 
   const renderDeleteButton = (_progress: unknown, _translation: unknown, row: SwipeableMethods) => (
     <View aria-hidden>
@@ -34,12 +49,15 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
 
   return (
     <Swipeable
+      ref={rowRef}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
       containerStyle={styles.container}
-      childrenContainerStyle={styles.content}
     >
-      {children}
+      {/* The end of a swipe must not count as a press on the row. */}
+      <View style={[styles.content, isSwiped && styles.inert]}>{children}</View>
     </Swipeable>
   );
 }
@@ -47,6 +65,7 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
 const useStyles = createThemedStyles((palette) => ({
   container: getSurfaceStyle(palette, RADIUS.row),
   content: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.surface },
+  inert: { pointerEvents: 'none' },
   deleteButton: {
     flex: 1,
     minWidth: 88,

@@ -3,16 +3,16 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SimpleGrid } from 'react-native-super-grid';
 
 import { TEMPLATES, type TemplateCategory } from '../../domain/templates';
+import { usePhotoSourceSheet } from '../../hooks/usePhotoSourceSheet';
 import { TEMPLATE_ICONS } from '../../theme/icons';
 import { SPACING } from '../../theme/metrics';
-import { usePhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { Tile } from '../ui/Tile';
 
 const MIN_TILE_WIDTH = 88;
 
 export function TemplateGrid({ category }: { category: TemplateCategory }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const requestPhotos = usePhotoSourceSheet();
   return (
     <SimpleGrid
@@ -22,7 +22,6 @@ export function TemplateGrid({ category }: { category: TemplateCategory }) {
       itemDimension={MIN_TILE_WIDTH * fontScale}
       maxItemsPerRow={3}
       spacing={SPACING.sm}
-      staticDimension={width - 2 * (SPACING.lg - SPACING.sm)}
       style={styles.grid}
       renderItem={({ item: { id } }) => (
         <Tile

@@ -90,6 +90,7 @@ export function CameraCapture({ capture, onOpenLibrary }: CameraCaptureProps) {
 
 const useStyles = createThemedStyles((palette) => ({
   viewfinder: {
+    alignSelf: 'center',
     width: '100%',
     maxHeight: '100%',
     aspectRatio: 3 / 4,

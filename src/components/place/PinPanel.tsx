@@ -27,7 +27,7 @@ export function PinPanel({ pin }: { pin: PinAdjustment }) {
 
   // The panel's height must not change when the pin moves: that would resize the map under it.
   const position = [
-    pin.hasSpot ? formatCoordinates(pin.center) : ' ',
+    pin.hasCoordinates ? formatCoordinates(pin.center) : ' ',
     pin.movedMeters > 0 && pin.start.precision !== 'unknown'
       ? t('pin.distanceMoved', { distance: formatDistance(pin.movedMeters, locale) })
       : ' ',
@@ -56,7 +56,11 @@ export function PinPanel({ pin }: { pin: PinAdjustment }) {
         </View>
       </ScrollView>
       <View>
-        <Button label={t('pin.useThisSpot')} isDisabled={!pin.hasSpot} onPress={pin.confirmSpot} />
+        <Button
+          label={t('pin.useThisSpot')}
+          isDisabled={!pin.hasCoordinates}
+          onPress={pin.confirmPlace}
+        />
       </View>
     </View>
   );

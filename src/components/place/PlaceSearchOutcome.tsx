@@ -50,6 +50,7 @@ export function PlaceSearchOutcome({ search, origin, onChoose }: PlaceSearchOutc
           icon="cloud-offline-outline"
           title={t('place.offlineTitle')}
           message={t('place.offlineMessage')}
+          action={search.retry && { label: t('common.retry'), onPress: search.retry }}
         />
       );
     case 'invalidLocation':

@@ -10,11 +10,11 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ActionRow } from '../ui/ActionRow';
 import { SheetCancelButton, SheetHeader } from '../ui/SheetParts';
 
-function PlaceSheet({ place }: { place: Place }) {
+export function PlaceSheet({ place }: { place: Place }) {
   const { t } = useTranslation();
   const { drafts } = useRuntime();
   const { navigate } = useAppNavigation();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   const showUndoToast = useUndoToast();
 
   function removePlace() {
@@ -29,31 +29,20 @@ function PlaceSheet({ place }: { place: Place }) {
         icon="location-outline"
         title={t('place.adjustPin')}
         subtitle={formatCoordinates(place)}
-        onPress={closeThen(() => navigate('PinAdjust', { start: createPinStart(place) }))}
+        onPress={createSheetAction(() => navigate('PinAdjust', { start: createPinStart(place) }))}
       />
       <ActionRow
         icon="search-outline"
         title={t('place.change')}
-        onPress={closeThen(() => navigate('PlaceSearch'))}
+        onPress={createSheetAction(() => navigate('PlaceSearch'))}
       />
       <ActionRow
         icon="trash-outline"
         title={t('place.remove')}
         isDestructive
-        onPress={closeThen(removePlace)}
+        onPress={createSheetAction(removePlace)}
       />
       <SheetCancelButton />
     </>
   );
-}
-
-/** Returns a function that opens Place search, or the options for the place that the card has. */
-export function usePlaceChooser() {
-  const { drafts, overlays } = useRuntime();
-  const { navigate } = useAppNavigation();
-  return () => {
-    const place = drafts.getOpenCard()?.place;
-    if (place) overlays.openSheet(<PlaceSheet place={place} />);
-    else navigate('PlaceSearch');
-  };
 }

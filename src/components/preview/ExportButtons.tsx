@@ -10,10 +10,10 @@ import { IconButton } from '../ui/IconButton';
 
 interface ExportButtonsProps {
   actions: ReturnType<typeof usePreviewActions>;
-  hasExportFailed: boolean;
+  canExport: boolean;
 }
 
-export function ExportButtons({ actions, hasExportFailed }: ExportButtonsProps) {
+export function ExportButtons({ actions, canExport }: ExportButtonsProps) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { share, save, copyDetails } = actions;
@@ -22,7 +22,7 @@ export function ExportButtons({ actions, hasExportFailed }: ExportButtonsProps) 
     <Button
       label={t('preview.share')}
       icon="share-outline"
-      isDisabled={hasExportFailed}
+      isDisabled={!canExport}
       isLoading={share.isRunning}
       onPress={share.run}
     />
@@ -30,7 +30,7 @@ export function ExportButtons({ actions, hasExportFailed }: ExportButtonsProps) 
   const saveProps = {
     label: t('preview.save'),
     icon: 'download-outline',
-    isDisabled: hasExportFailed,
+    isDisabled: !canExport,
     isLoading: save.isRunning,
     onPress: save.run,
   } as const;

@@ -4,17 +4,21 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Card } from '../../domain/card';
 import { isDatePast } from '../../domain/localDateTime';
 import { useFaceCheck } from '../../hooks/useFaceCheck';
-import { useFaceHiding } from '../../hooks/useFaceHiding';
+import type { useFaceHiding } from '../../hooks/useFaceHiding';
 import { useMapImage } from '../../hooks/useMapImage';
 import { DateTimeSheet } from '../details/DateTimeSheet';
 import { Banner } from '../ui/Banner';
 
+interface PreviewNoticesProps {
+  card: Card;
+  faceHiding: ReturnType<typeof useFaceHiding>;
+}
+
 /** What the user may want to fix before sharing. None of it blocks sharing. */
-export function PreviewNotices({ card }: { card: Card }) {
+export function PreviewNotices({ card, faceHiding }: PreviewNoticesProps) {
   const { t } = useTranslation();
   const { openSheet } = useRuntime().overlays;
   const { visibleFaceCount, hasCheckFailed } = useFaceCheck(card.layers);
-  const faceHiding = useFaceHiding();
   const { requestMapImage, isDownloading } = useMapImage();
   const { place } = card;
   const showsDetails = card.layout === 'card';
@@ -25,7 +29,11 @@ export function PreviewNotices({ card }: { card: Card }) {
         <Banner
           icon="eye-outline"
           message={t('faces.stillVisible', { count: visibleFaceCount })}
-          action={{ label: t('faces.hide'), onPress: () => faceHiding.run(card.layers) }}
+          action={{
+            label: t('faces.hide'),
+            isLoading: faceHiding.isRunning,
+            onPress: () => faceHiding.run(card.layers),
+          }}
         />
       )}
       {hasCheckFailed && <Banner icon="eye-outline" message={t('faces.failed')} />}

@@ -32,7 +32,7 @@ export function ZoomableImage({ uri, imageSize, label }: ZoomableImageProps) {
   );
   const size = { width: imageSize.width * fitScale, height: imageSize.height * fitScale };
 
-  function keepInView({ x, y, zoom }: ZoomState): ZoomState {
+  function clampTranslation({ x, y, zoom }: ZoomState): ZoomState {
     'worklet';
     const maxX = Math.max(0, (size.width * zoom + margin - area.width) / 2);
     const maxY = Math.max(0, (size.height * zoom + margin - area.height) / 2);
@@ -46,7 +46,7 @@ export function ZoomableImage({ uri, imageSize, label }: ZoomableImageProps) {
     const nextZoom = clamp(requestedZoom, 1, MAX_ZOOM);
     const focusX = focus.x - area.width / 2;
     const focusY = focus.y - area.height / 2;
-    return keepInView({
+    return clampTranslation({
       x: focusX - ((focusX - x) * nextZoom) / zoom,
       y: focusY - ((focusY - y) * nextZoom) / zoom,
       zoom: nextZoom,
@@ -62,7 +62,7 @@ export function ZoomableImage({ uri, imageSize, label }: ZoomableImageProps) {
     .hitSlop({ left: -SPACING.xxl })
     .onChange(({ changeX, changeY }) => {
       const { x, y, zoom } = state.get();
-      state.set(keepInView({ x: x + changeX, y: y + changeY, zoom }));
+      state.set(clampTranslation({ x: x + changeX, y: y + changeY, zoom }));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

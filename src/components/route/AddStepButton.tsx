@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_STEP_COUNT } from '../../domain/card';
-import { useOpenCard } from '../../hooks/useDraft';
+import { useOpenCard } from '../../hooks/useOpenCard';
+import { usePhotoSourceSheet } from '../../hooks/usePhotoSourceSheet';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { usePhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';

@@ -15,7 +15,7 @@ interface DirectionSheetProps {
 
 export function DirectionSheet({ selectedDirection, onSelect }: DirectionSheetProps) {
   const { t } = useTranslation();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   return (
     <>
       <SheetHeader title={t('route.direction')} />
@@ -26,7 +26,7 @@ export function DirectionSheet({ selectedDirection, onSelect }: DirectionSheetPr
             leading={<Icon name={DIRECTION_ICONS[direction]} color="accent" />}
             title={t(`directions.${direction}`)}
             isSelected={direction === selectedDirection}
-            onPress={closeThen(() => onSelect(direction))}
+            onPress={createSheetAction(() => onSelect(direction))}
           />
         ))}
       </Group>

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
@@ -17,10 +19,21 @@ interface ReorderHandleProps {
 export function ReorderHandle({ stepNumber, isDisabled, onMove }: ReorderHandleProps) {
   const { t } = useTranslation();
   const startDrag = useReorderableDrag();
+  const isTouched = useSharedValue(false);
+
+  // A busy JS thread can get here after the finger has lifted, and the row would then stay lifted.
+  function startDragIfTouched() {
+    if (isTouched.get()) startDrag();
+  }
+
   const touch = Gesture.Manual()
     .enabled(!isDisabled)
-    .runOnJS(true)
-    .onTouchesDown(() => startDrag());
+    .onTouchesDown(() => {
+      isTouched.set(true);
+      scheduleOnRN(startDragIfTouched);
+    })
+    .onTouchesUp(() => isTouched.set(false))
+    .onTouchesCancelled(() => isTouched.set(false));
 
   return (
     <GestureDetector gesture={touch}>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useOpenCard } from '../../hooks/useDraft';
 import { useLocale } from '../../hooks/useLocale';
+import { useOpenCard } from '../../hooks/useOpenCard';
+import { usePlaceChooser } from '../../hooks/usePlaceChooser';
 import { formatCardDateTime } from '../../i18n/formatCardDetails';
 import { CardLanguageRow } from '../details/CardLanguageRow';
 import { DateTimeSheet } from '../details/DateTimeSheet';
-import { usePlaceChooser } from '../place/PlaceSheet';
 import { Group } from '../ui/Group';
 import { IconBadge } from '../ui/IconBadge';
 import { Row } from '../ui/Row';

@@ -12,14 +12,14 @@ interface StepActionsSheetProps {
 
 export function StepActionsSheet({ stepNumber, actions }: StepActionsSheetProps) {
   const { t } = useTranslation();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   return (
     <>
       <SheetHeader title={t('editor.step', { number: stepNumber })} />
       <ActionRow
         icon="brush-outline"
         title={t('route.markUpPhoto')}
-        onPress={closeThen(actions.editPhoto)}
+        onPress={createSheetAction(actions.editPhoto)}
       />
       <ActionRow
         icon="images-outline"
@@ -31,7 +31,7 @@ export function StepActionsSheet({ stepNumber, actions }: StepActionsSheetProps)
           icon="trash-outline"
           title={t('route.removeStep')}
           isDestructive
-          onPress={closeThen(actions.removeStep)}
+          onPress={createSheetAction(actions.removeStep)}
         />
       )}
       <SheetCancelButton />

@@ -17,7 +17,7 @@ interface LanguageSheetProps {
 
 export function LanguageSheet(props: LanguageSheetProps) {
   const { title, description, defaultLabel, selectedLanguage, onSelect } = props;
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   return (
     <>
       <SheetHeader title={title} />
@@ -32,7 +32,7 @@ export function LanguageSheet(props: LanguageSheetProps) {
             key={language}
             title={language ? LANGUAGE_NAMES[language] : defaultLabel}
             isSelected={language === selectedLanguage}
-            onPress={closeThen(() => onSelect(language))}
+            onPress={createSheetAction(() => onSelect(language))}
           />
         ))}
       </Group>

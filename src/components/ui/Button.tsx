@@ -16,6 +16,7 @@ const VARIANT_COLORS = {
 
 export interface ButtonAction {
   label: string;
+  isLoading?: boolean;
   onPress(): void;
 }
 
@@ -25,7 +26,6 @@ interface ButtonProps extends ButtonAction {
   isCompact?: boolean;
   icon?: IconName;
   isDisabled?: boolean;
-  isLoading?: boolean;
 }
 
 export function Button({
@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    gap: 6,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.row,
   },

@@ -21,6 +21,7 @@ export function ColorSwatches({ selectedColor, onSelect }: ColorSwatchesProps) {
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.row}
     >
       {COLOR_NAMES.map((name) => {
@@ -47,6 +48,7 @@ export function ColorSwatches({ selectedColor, onSelect }: ColorSwatchesProps) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  scroller: { flexGrow: 0 },
   row: { flexGrow: 1, justifyContent: 'space-between' },
   touchArea: {
     width: MIN_TOUCH_SIZE,

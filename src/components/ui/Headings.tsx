@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 
-export const APP_NAME = 'Meetmark';
-
 interface PageHeadingProps {
   caption: string;
   title: string;

@@ -10,12 +10,12 @@ import { SheetCancelButton } from './SheetParts';
 /** Explains a denied permission and leads to the system settings. */
 export function PermissionSheet({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation();
-  const closeThen = useSheetAction();
+  const createSheetAction = useSheetAction();
   const openSettings = useAction(useRuntime().services.openSystemSettings);
   return (
     <>
       <EmptyState icon="lock-closed-outline" title={title} message={message} />
-      <Button label={t('common.openSettings')} onPress={closeThen(openSettings.run)} />
+      <Button label={t('common.openSettings')} onPress={createSheetAction(openSettings.run)} />
       <SheetCancelButton label={t('common.notNow')} />
     </>
   );

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,6 +14,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/themedStyles';
+import { Touchable } from './Touchable';
 
 function SheetHandle() {
   return <View style={useStyles().handle} />;
@@ -42,12 +43,7 @@ function Sheet({ id, content }: { id: number; content: ReactElement }) {
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={styles.backdrop}
       >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={closeSheet}
-          style={styles.fill}
-        />
+        <Touchable aria-label={t('common.close')} onPress={closeSheet} style={styles.fill} />
       </Animated.View>
       <Animated.View
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS * 2)}

@@ -10,7 +10,7 @@ export function Spinner({ color = 'accent' }: { color?: ColorName }) {
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={usePalette()[color]}
     />
   );

@@ -8,7 +8,7 @@ export function TextButton({
   label,
   onPress,
   color = 'accent',
-}: ButtonAction & { color?: ColorName }) {
+}: Pick<ButtonAction, 'label' | 'onPress'> & { color?: ColorName }) {
   return (
     <Touchable
       onPress={onPress}

@@ -30,7 +30,7 @@ export function TextField(props: TextFieldProps) {
   const fieldStyles = useFieldStyles();
   const [text, setText] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
-  const used = countCodePoints(text);
+  const characterCount = countCodePoints(text);
 
   function handleChangeText(typedText: string) {
     const limitedText = limitTextEdit(text, typedText, limit);
@@ -45,11 +45,11 @@ export function TextField(props: TextFieldProps) {
           {label}
         </AppText>
         <AppText
-          variant={used < limit ? 'caption' : 'captionStrong'}
-          color={used < limit ? 'textSecondary' : 'danger'}
-          aria-label={t('common.characterCount', { used, limit })}
+          variant={characterCount < limit ? 'caption' : 'captionStrong'}
+          color={characterCount < limit ? 'textSecondary' : 'danger'}
+          aria-label={t('common.characterCount', { used: characterCount, limit })}
         >
-          {used}/{limit}
+          {characterCount}/{limit}
         </AppText>
       </View>
       <BottomSheetTextInput

@@ -23,7 +23,9 @@ export function Tile({ icon, label, isLoading = false, onPress }: TileProps) {
         <IconBadge icon={icon} size="small" />
         {isLoading && <Spinner />}
       </View>
-      <AppText variant="captionStrong">{label}</AppText>
+      <AppText variant="captionStrong" android_hyphenationFrequency="normal">
+        {label}
+      </AppText>
     </Touchable>
   );
 }

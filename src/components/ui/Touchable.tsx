@@ -1,9 +1,8 @@
-import { useRef } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { DISABLED_OPACITY } from '../../theme/metrics';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
 const PRESSED_OPACITY = 0.65;
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'disabled'> {
@@ -22,21 +21,13 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
-  const lastPressTimeRef = useRef(-Infinity);
-
-  function handlePress() {
-    const now = performance.now();
-    if (!isRepeatable && now - lastPressTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressTimeRef.current = now;
-    onPress();
-  }
-
+  const acceptTap = useDoubleTapGuard(isRepeatable);
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={(event) => acceptTap(event) && onPress()}
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },

@@ -5,7 +5,8 @@ import {
   buildPlace,
 } from '../../../test/support/cardFactory';
 import { FULL_CROP, type Card } from '../card';
-import { addSteps, attachMapImage, moveStep, removeStep, replacePhoto } from '../cardEdits';
+import { addSteps, moveStep, removeStep, replacePhoto } from '../cardEdits';
+import { attachMapImage } from '../place';
 
 const buildLayers = (ids: string) => [...ids].map((id) => buildLayer({ id })) as Card['layers'];
 const buildRoute = (ids: string) => buildCard({ kind: 'route', layers: buildLayers(ids) });

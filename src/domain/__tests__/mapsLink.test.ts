@@ -1,11 +1,11 @@
 import { normalizeCoordinates } from '../coordinates';
 import { buildMapsLink, buildPrintedMapsLink } from '../mapsLink';
 
-const SPOT = { lat: 35.681236, lon: 139.767125 };
+const COORDINATES = { lat: 35.681236, lon: 139.767125 };
 const getLabel = (link: string) => new URL(link).searchParams.get('q');
 
 test('the link holds the coordinates and the name', () => {
-  expect(buildMapsLink(SPOT, 'Gate B')).toBe(
+  expect(buildMapsLink(COORDINATES, 'Gate B')).toBe(
     'https://maps.apple.com/?ll=35.681236,139.767125&q=Gate%20B',
   );
 });
@@ -13,20 +13,20 @@ test('the link holds the coordinates and the name', () => {
 test.each(['{{count}}', '$t(x)', "'; --", '&q=', '100%', '#1 + 2'])(
   'the name %s stays text',
   (name) => {
-    expect(getLabel(buildMapsLink(SPOT, name))).toBe(name);
+    expect(getLabel(buildMapsLink(COORDINATES, name))).toBe(name);
   },
 );
 
 test('a long name is cut between characters at 180 encoded bytes', () => {
-  expect(getLabel(buildMapsLink(SPOT, '駅'.repeat(60)))).toBe('駅'.repeat(20));
+  expect(getLabel(buildMapsLink(COORDINATES, '駅'.repeat(60)))).toBe('駅'.repeat(20));
 });
 
 test('a lone surrogate is dropped', () => {
-  expect(getLabel(buildMapsLink(SPOT, 'a\uD83Db'))).toBe('ab');
+  expect(getLabel(buildMapsLink(COORDINATES, 'a\uD83Db'))).toBe('ab');
 });
 
 test('without a name, the coordinates label the pin', () => {
-  expect(getLabel(buildMapsLink(SPOT, ' '))).toBe('35.681236,139.767125');
+  expect(getLabel(buildMapsLink(COORDINATES, ' '))).toBe('35.681236,139.767125');
 });
 
 test('the smallest coordinate is written without an exponent', () => {
@@ -35,5 +35,5 @@ test('the smallest coordinate is written without an exponent', () => {
 });
 
 test('the printed link is short', () => {
-  expect(buildPrintedMapsLink(SPOT)).toBe('maps.apple.com/?ll=35.681236,139.767125&q=Pin');
+  expect(buildPrintedMapsLink(COORDINATES)).toBe('maps.apple.com/?ll=35.681236,139.767125&q=Pin');
 });

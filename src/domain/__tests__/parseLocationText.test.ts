@@ -328,8 +328,11 @@ describe('arbitrary text', () => {
     fc.assert(fc.property(texts, expectValidResult), PROPERTY_OPTIONS);
   });
 
-  test.each(FRAGMENTS)('returns a valid result for 100 kB of %j', (fragment) => {
-    const repeatedText = fragment.repeat(100_000 / fragment.length);
-    for (const prefix of PREFIXES) expectValidResult(`${prefix}${repeatedText}x`);
-  });
+  test.each(FRAGMENTS)(
+    'returns a valid result within the test timeout for 100 kB of %j',
+    (fragment) => {
+      const repeatedText = fragment.repeat(100_000 / fragment.length);
+      for (const prefix of PREFIXES) expectValidResult(`${prefix}${repeatedText}x`);
+    },
+  );
 });

@@ -1,6 +1,6 @@
 import type { Annotation, PhotoLayer } from '../card';
 import { getCropRect } from '../cropRect';
-import type { Point, Rect, Size } from '../geometry';
+import { addVector, rotateVector, type Point, type Rect, type Size } from '../geometry';
 
 /** An annotation's geometry in source pixels, which no crop changes. */
 export interface AnnotationBox extends Size {
@@ -11,22 +11,8 @@ export interface AnnotationBox extends Size {
 
 export type LayerGeometry = Pick<PhotoLayer, 'crop' | 'width' | 'height'>;
 
-export function getRectCenter(rect: Rect): Point {
-  'worklet';
-  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
-}
-
-/** Rotates `vector` clockwise on screen, where the y axis points down. */
-export function rotateVector(vector: Point, degrees: number): Point {
-  'worklet';
-  const radians = (degrees * Math.PI) / 180;
-  const cosine = Math.cos(radians);
-  const sine = Math.sin(radians);
-  return { x: vector.x * cosine - vector.y * sine, y: vector.x * sine + vector.y * cosine };
-}
-
 /** Converts to the box's unrotated coordinate system, whose origin is the box centre. */
-export function convertToLocalPoint(box: AnnotationBox, sourcePoint: Point): Point {
+function convertToLocalPoint(box: AnnotationBox, sourcePoint: Point): Point {
   'worklet';
   const offset = { x: sourcePoint.x - box.center.x, y: sourcePoint.y - box.center.y };
   return rotateVector(offset, -box.rotation);
@@ -34,8 +20,7 @@ export function convertToLocalPoint(box: AnnotationBox, sourcePoint: Point): Poi
 
 export function convertFromLocalPoint(box: AnnotationBox, localPoint: Point): Point {
   'worklet';
-  const offset = rotateVector(localPoint, box.rotation);
-  return { x: box.center.x + offset.x, y: box.center.y + offset.y };
+  return addVector(box.center, rotateVector(localPoint, box.rotation));
 }
 
 /** Returns 0 for a point inside `box`. */

@@ -1,11 +1,11 @@
 import type { Annotation, AnnotationType, PhotoLayer } from '../card';
-import { getFitScale, type Point, type Rect, type Size } from '../geometry';
+import { getCropRect } from '../cropRect';
+import { clamp, getFitScale, getRectCenter, type Point, type Rect, type Size } from '../geometry';
 import {
   ARROW_WIDTH_PER_STROKE,
   convertFromLocalPoint,
   getAnnotationBox,
   getAnnotationFields,
-  getRectCenter,
 } from './annotationBox';
 import { estimateLabelSize } from './labelSize';
 import { getBaseLength, getStrokeWidth } from './thickness';
@@ -21,19 +21,29 @@ export interface AnnotationOptions {
   visibleRect: Rect;
 }
 
-// Fractions of the base length of `visibleRect`.
+// Fractions of the base length of the reference size.
 const ARROW_LENGTH = 0.26;
 const CIRCLE_DIAMETER = 0.24;
 const MOSAIC_SIDE = 0.16;
 const FONT_SIZE = 0.042;
 
+/** The largest factor at which an arrow still fits in the view. */
+const MAX_ZOOM_COMPENSATION = 1.9;
 const MAX_VISIBLE_FRACTION = 0.9;
 /** The distance between candidate centres, as a fraction of the short edge of `visibleRect`. */
 const OFFSET_STEP = 0.09;
 const OFFSET_MULTIPLES = [0, 1, -1, 2, -2, 3, -3];
 
+/** A mosaic is sized to the view. The others must be seen on the card, so a zoom shrinks them less. */
+function getReferenceSize({ type, layer, visibleRect }: AnnotationOptions): Size {
+  if (type === 'mosaic') return visibleRect;
+  const zoom = getBaseLength(getCropRect(layer)) / getBaseLength(visibleRect);
+  const scale = clamp(zoom, 1, MAX_ZOOM_COMPENSATION);
+  return { width: visibleRect.width * scale, height: visibleRect.height * scale };
+}
+
 function getDefaultSize(options: AnnotationOptions, strokeWidth: number): Size {
-  const baseLength = getBaseLength(options.visibleRect);
+  const baseLength = getBaseLength(getReferenceSize(options));
   switch (options.type) {
     case 'arrow':
       return { width: strokeWidth * ARROW_WIDTH_PER_STROKE, height: ARROW_LENGTH * baseLength };
@@ -62,10 +72,10 @@ function findFreeCenter({ layer, visibleRect }: AnnotationOptions, size: Size): 
     x: center.x + Math.sign(multiple) * Math.min(Math.abs(multiple) * step, maxOffsetX),
     y: center.y + multiple * step,
   }));
-  const countOccupants = ({ x, y }: Point) =>
+  const countOverlaps = ({ x, y }: Point) =>
     occupiedCenters.filter((other) => Math.hypot(other.x - x, other.y - y) < step / 2).length;
   return candidates.reduce((best, candidate) =>
-    countOccupants(candidate) < countOccupants(best) ? candidate : best,
+    countOverlaps(candidate) < countOverlaps(best) ? candidate : best,
   );
 }
 
@@ -84,9 +94,9 @@ function findArrowTail({ layer, visibleRect }: AnnotationOptions, size: Size): P
 
 /** A label's box is an estimate until `changeLabelText` has measured its text. */
 export function createAnnotation(options: AnnotationOptions): Annotation {
-  const { id, type, color, text = '', source = 'manual', layer, visibleRect } = options;
+  const { id, type, color, text = '', source = 'manual', layer } = options;
   const hasStroke = type === 'arrow' || type === 'circle';
-  const strokeWidth = hasStroke ? getStrokeWidth('medium', visibleRect) : 0;
+  const strokeWidth = hasStroke ? getStrokeWidth('medium', getReferenceSize(options)) : 0;
   const size = getDefaultSize(options, strokeWidth);
   const arrowTail = type === 'text' ? findArrowTail(options, size) : null;
   const box = { ...size, center: arrowTail ?? findFreeCenter(options, size), rotation: 0 };

@@ -1,5 +1,5 @@
-import type { Point, Rect, Size } from '../geometry';
-import { convertFromLocalPoint, rotateVector, type AnnotationBox } from './annotationBox';
+import { addVector, rotateVector, type Point, type Rect, type Size } from '../geometry';
+import { convertFromLocalPoint, type AnnotationBox } from './annotationBox';
 import type { Shape } from './shape';
 import { limitPoint, limitScale, limitSide, snapRotation } from './transformBox';
 
@@ -11,14 +11,9 @@ export interface HandleDrag {
   translation: Point;
 }
 
-function getDirection(from: Point, to: Point): number {
+function getAngleDegrees(from: Point, to: Point): number {
   'worklet';
   return (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
-}
-
-function addVector(point: Point, vector: Point): Point {
-  'worklet';
-  return { x: point.x + vector.x, y: point.y + vector.y };
 }
 
 /** Moves an arrow's tip or tail; the other end stays fixed. */
@@ -30,7 +25,7 @@ export function dragEndpoint(box: AnnotationBox, drag: HandleDrag, photoRect: Re
   const end = limitPoint(addVector(start, drag.translation), start, photoRect);
   const length = Math.hypot(end.x - anchor.x, end.y - anchor.y);
   const height = Math.max(length, Math.min(box.width, box.height));
-  const rotation = snapRotation(getDirection(anchor, end) - sign * 90);
+  const rotation = snapRotation(getAngleDegrees(anchor, end) - sign * 90);
   const center = addVector(anchor, rotateVector({ x: 0, y: (sign * height) / 2 }, rotation));
   return { center: limitPoint(center, box.center, photoRect), width: box.width, height, rotation };
 }
@@ -67,6 +62,6 @@ export function dragCorner(shape: Shape, drag: HandleDrag, photoRect: Rect): Ann
 export function dragRotation(box: AnnotationBox, drag: HandleDrag): AnnotationBox {
   'worklet';
   const end = addVector(drag.start, drag.translation);
-  const angle = getDirection(box.center, end) - getDirection(box.center, drag.start);
+  const angle = getAngleDegrees(box.center, end) - getAngleDegrees(box.center, drag.start);
   return { ...box, rotation: snapRotation(box.rotation + angle) };
 }

@@ -1,4 +1,4 @@
-import { clamp, type Point, type Rect } from '../geometry';
+import { addVector, clamp, type Point, type Rect } from '../geometry';
 import type { AnnotationBox } from './annotationBox';
 import { getBaseLength } from './thickness';
 
@@ -62,7 +62,7 @@ export function transformBox(
 ): AnnotationBox {
   'worklet';
   const limitedScale = limitScale(scale, box, photoRect);
-  const center = { x: box.center.x + translation.x, y: box.center.y + translation.y };
+  const center = addVector(box.center, translation);
   return {
     center: limitPoint(center, box.center, photoRect),
     width: box.width * limitedScale,

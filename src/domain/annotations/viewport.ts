@@ -1,7 +1,6 @@
-import { clamp, getFitScale, type Point, type Rect, type Size } from '../geometry';
-import { getRectCenter } from './annotationBox';
+import { clamp, getFitScale, getRectCenter, type Point, type Rect, type Size } from '../geometry';
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 
 /** What a canvas can show: `photoRect` in source pixels, on `canvasSize` in points. */
 export interface CanvasLayout {

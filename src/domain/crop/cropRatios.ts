@@ -1,7 +1,6 @@
-import { getRectCenter } from '../annotations/annotationBox';
 import type { Crop } from '../card';
 import { getCropRect } from '../cropRect';
-import { clamp, getFitScale, type Rect, type Size } from '../geometry';
+import { clamp, getFitScale, getRectCenter, type Rect, type Size } from '../geometry';
 
 export const CROP_RATIOS = ['free', '1:1', '4:3', '3:4'] as const;
 export type CropRatio = (typeof CROP_RATIOS)[number];

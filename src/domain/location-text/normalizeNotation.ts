@@ -1,4 +1,4 @@
-import { foldText } from '../text';
+import { applyReplacements, foldText } from '../text';
 
 type Replacement = [pattern: RegExp, replacement: string];
 
@@ -27,10 +27,6 @@ const WORD_REPLACEMENTS: Replacement[] = [
   [/、/g, ','],
   [/(?<=\d)。(?=\d)/g, '.'],
 ];
-
-function applyReplacements(text: string, replacements: Replacement[]): string {
-  return replacements.reduce((result, [pattern, value]) => result.replace(pattern, value), text);
-}
 
 /**
  * Rewrites `text` in one notation: lower case, ASCII digits and signs, `° ' "` for units, `n s e w`

@@ -1,7 +1,7 @@
 import { decodeComponent, type Link } from './links';
 
 /** The unparsed texts in which a link states its target. */
-export interface LinkTarget {
+interface LinkTarget {
   position?: string;
   label?: string;
 }

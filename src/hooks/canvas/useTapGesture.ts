@@ -2,13 +2,22 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { findHandleAt, findShapeAt } from '../../domain/annotations/hitTest';
-import { getViewTransform, type CanvasLayout } from '../../domain/annotations/viewport';
+import {
+  getFitViewport,
+  getViewTransform,
+  zoomViewport,
+  type CanvasLayout,
+} from '../../domain/annotations/viewport';
 import type { EditorState } from './useEditorState';
 
 /** In points, between the two taps. */
 const MAX_DOUBLE_TAP_DISTANCE = 30;
+const DOUBLE_TAP_ZOOM = 3;
 
-/** The taps are simultaneous, so selecting does not wait for the double-tap timeout. */
+/**
+ * A tap selects; a double tap edits a label or zooms the photo. They are simultaneous, so selecting
+ * does not wait for the double-tap timeout.
+ */
 export function useTapGesture(
   { shapes, selectedId, viewport }: EditorState,
   layout: CanvasLayout,
@@ -33,9 +42,19 @@ export function useTapGesture(
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .onStart(({ x, y }) => {
       'worklet';
+      const view = getViewTransform(viewport.get(), layout);
       const labels = shapes.get().filter(({ type }) => type === 'text');
-      const label = findShapeAt(labels, { x, y }, getViewTransform(viewport.get(), layout));
-      if (label) scheduleOnRN(onEditText, label.id);
+      const label = findShapeAt(labels, { x, y }, view);
+      if (label) {
+        scheduleOnRN(onEditText, label.id);
+      } else if (!findShapeAt(shapes.get(), { x, y }, view)) {
+        const isZoomed = viewport.get().zoom > 1;
+        viewport.set(
+          isZoomed
+            ? getFitViewport(layout.photoRect)
+            : zoomViewport(viewport.get(), DOUBLE_TAP_ZOOM, { x, y }, layout),
+        );
+      }
     });
 
   return Gesture.Simultaneous(tap, doubleTap);

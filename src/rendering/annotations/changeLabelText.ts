@@ -1,16 +1,16 @@
-import { setLabelText } from '../../domain/annotations/setLabelText';
+import { fitLabelToText } from '../../domain/annotations/fitLabelToText';
 import type { Annotation, PhotoLayer } from '../../domain/card';
-import { layOutLabelText, type TextContext } from './labelText';
+import { layoutLabelText, type TextContext } from './labelText';
 
-/** Sets a label's text and fits its box to the measured text; see `setLabelText`. */
+/** Sets a label's text and fits its box to the measured text; see `fitLabelToText`. */
 export function changeLabelText(
   annotation: Annotation,
   layer: PhotoLayer,
   text: string,
   textContext: TextContext,
 ): Annotation {
-  return setLabelText(annotation, layer, text, (measuredText) => {
-    const { picture, size } = layOutLabelText(measuredText, annotation.color, textContext);
+  return fitLabelToText(annotation, layer, text, (measuredText) => {
+    const { picture, size } = layoutLabelText(measuredText, annotation.color, textContext);
     picture.dispose();
     return size;
   });

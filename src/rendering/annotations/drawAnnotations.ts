@@ -5,7 +5,7 @@ import type { PhotoLayer } from '../../domain/card';
 import { getCropRect } from '../../domain/cropRect';
 import type { Rect } from '../../domain/geometry';
 import { drawShape } from './drawShape';
-import { layOutLabelText, type TextContext } from './labelText';
+import { layoutLabelText, type TextContext } from './labelText';
 
 /** Includes every pixel that `rect` covers partly, since the photo shows in those too. */
 function roundOutRect(rect: Rect): Rect {
@@ -36,7 +36,7 @@ export function drawAnnotations(
   canvas.translate(-cropRect.x, -cropRect.y);
   for (const shape of getShapes(layer)) {
     const label =
-      shape.type === 'text' ? layOutLabelText(shape.text ?? '', shape.color, textContext) : null;
+      shape.type === 'text' ? layoutLabelText(shape.text ?? '', shape.color, textContext) : null;
     drawShape(canvas, { ...shape, label }, Math.min(scaleX, scaleY));
     label?.picture.dispose();
   }

@@ -7,8 +7,8 @@ import {
   type SkPath,
 } from '@shopify/react-native-skia';
 
-import { rotateVector } from '../../domain/annotations/annotationBox';
 import type { Shape } from '../../domain/annotations/shape';
+import { rotateVector } from '../../domain/geometry';
 
 export interface OutlineStyle {
   /** The width of the coloured stroke along the path. */

@@ -84,9 +84,18 @@ export function drawShape(canvas: SkCanvas, shape: DrawableShape, pixelScale: nu
   canvas.save();
   canvas.translate(shape.box.center.x, shape.box.center.y);
   canvas.rotate(shape.box.rotation, 0, 0);
-  if (shape.type === 'mosaic') drawMosaic(canvas, shape, pixelScale);
-  else if (shape.type === 'arrow') drawArrow(canvas, shape);
-  else if (shape.type === 'circle') drawCircle(canvas, shape);
-  else if (shape.label) drawLabel(canvas, shape, shape.label);
+  switch (shape.type) {
+    case 'mosaic':
+      drawMosaic(canvas, shape, pixelScale);
+      break;
+    case 'arrow':
+      drawArrow(canvas, shape);
+      break;
+    case 'circle':
+      drawCircle(canvas, shape);
+      break;
+    case 'text':
+      if (shape.label) drawLabel(canvas, shape, shape.label);
+  }
   canvas.restore();
 }

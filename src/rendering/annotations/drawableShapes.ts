@@ -1,7 +1,7 @@
 import { getShapes } from '../../domain/annotations/shape';
 import type { PhotoLayer } from '../../domain/card';
 import type { DrawableShape } from './drawShape';
-import { getLabelTextColor, layOutLabelText, type LabelText, type TextContext } from './labelText';
+import { getLabelTextColor, layoutLabelText, type LabelText, type TextContext } from './labelText';
 
 /**
  * Returns a function that converts a layer to drawable shapes and lays out each distinct label
@@ -14,7 +14,7 @@ export function createShapeConverter(
 
   function getLabel(text: string, color: string): LabelText {
     const key = getLabelTextColor(color) + text;
-    const label = labels.get(key) ?? layOutLabelText(text, color, textContext);
+    const label = labels.get(key) ?? layoutLabelText(text, color, textContext);
     labels.set(key, label);
     return label;
   }

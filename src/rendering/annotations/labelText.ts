@@ -43,7 +43,7 @@ export function getLabelTextColor(backgroundColor: string): string {
 }
 
 /** The caller owns the returned picture. */
-export function layOutLabelText(
+export function layoutLabelText(
   text: string,
   backgroundColor: string,
   { typography, language }: TextContext,

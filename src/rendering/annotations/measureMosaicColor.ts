@@ -3,7 +3,6 @@ import {
   ColorType,
   FilterMode,
   MipmapMode,
-  Skia,
   type SkImage,
 } from '@shopify/react-native-skia';
 
@@ -16,6 +15,7 @@ import {
 import type { Annotation, PhotoLayer } from '../../domain/card';
 import { getCropRect } from '../../domain/cropRect';
 import type { Rect } from '../../domain/geometry';
+import { createSurface } from '../images';
 
 const GRID_SIZE = 48;
 /** Source pixels between a sample and any mosaic; a sampled pixel is never partly covered. */
@@ -40,9 +40,8 @@ function getSampleRect(box: AnnotationBox, margin: number, limit: Rect): Rect {
 
 /** Returns RGBA bytes of a square grid of pixels. Nearest sampling mixes in no neighbours. */
 function samplePixels(image: SkImage, rect: Rect): ArrayLike<number> {
-  const surface = Skia.Surface.Make(GRID_SIZE, GRID_SIZE);
-  if (!surface) throw new Error(`Could not allocate a ${GRID_SIZE}×${GRID_SIZE} surface.`);
   const size = { width: GRID_SIZE, height: GRID_SIZE };
+  const surface = createSurface(size);
   const canvas = surface.getCanvas();
   const destination = { x: 0, y: 0, ...size };
   canvas.drawImageRectOptions(image, rect, destination, FilterMode.Nearest, MipmapMode.None);

@@ -1,5 +1,5 @@
 import type { PhotoLayer } from '../../domain/card';
-import { getCropRect } from '../../domain/cropRect';
+import { getAspectRatio, getCropRect } from '../../domain/cropRect';
 import { clamp } from '../../domain/geometry';
 import { COLORS } from './cardStyle';
 import { arrangeColumn, createPhoto, type Layout } from './elements';
@@ -8,14 +8,9 @@ import { MIN_PHOTO_EDGE } from './fitPhoto';
 const MAX_LONG_EDGE = 2048;
 const PHOTO_GAP = 8;
 
-function getHeightPerWidth(layer: PhotoLayer): number {
-  const { width, height } = getCropRect(layer);
-  return height / width;
-}
-
 /** Stacks the annotated photos at one width, with a long edge of at most `MAX_LONG_EDGE`. */
 export function layoutPhotoOnly(layers: PhotoLayer[]): Layout {
-  const stackHeightPerWidth = layers.reduce((sum, layer) => sum + getHeightPerWidth(layer), 0);
+  const stackHeightPerWidth = layers.reduce((sum, layer) => sum + 1 / getAspectRatio(layer), 0);
   const longEdgePerWidth = Math.max(1, stackHeightPerWidth);
   const sourceWidth = Math.max(...layers.map((layer) => getCropRect(layer).width));
   // Each further photo needs its gap, and a pixel for the rounding of its height.
@@ -26,7 +21,7 @@ export function layoutPhotoOnly(layers: PhotoLayer[]): Layout {
   const photos = layers.map((layer) =>
     createPhoto(layer, {
       width: Math.max(1, Math.round(width)),
-      height: Math.max(1, Math.round(width * getHeightPerWidth(layer))),
+      height: Math.max(1, Math.round(width / getAspectRatio(layer))),
     }),
   );
   return { ...arrangeColumn(photos, PHOTO_GAP), backgroundColor: COLORS.surface };

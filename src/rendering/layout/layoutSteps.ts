@@ -1,5 +1,5 @@
 import type { Direction, PhotoLayer } from '../../domain/card';
-import { getCropRect } from '../../domain/cropRect';
+import { getAspectRatio } from '../../domain/cropRect';
 import type { Size } from '../../domain/geometry';
 import { DIRECTION_ICONS } from '../../theme/icons';
 import { CARD_MARGIN, CARD_WIDTH, COLORS, PHOTO_RADIUS, TEXT_STYLES } from './cardStyle';
@@ -32,11 +32,6 @@ const PANORAMA_ASPECT_RATIO = 1.9;
 const PHOTO_CORNERS = { radius: PHOTO_RADIUS, color: COLORS.surfaceSheet };
 const DIRECTION_TILE = { size: 72, radius: 20, iconSize: 48, gap: 14 };
 const DOT = { size: 6, pitch: 16 };
-
-function getAspectRatio(layer: PhotoLayer): number {
-  const { width, height } = getCropRect(layer);
-  return width / height;
-}
 
 function layoutDirection(direction: Direction, width: number, context: LayoutContext): Block {
   const { size, radius, iconSize, gap } = DIRECTION_TILE;

@@ -1,23 +1,23 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  changeAppState,
   chooseCentralStation,
+  createBlankPhoto,
   launchApp,
   performAccessibilityAction,
   pickFromLibrary,
   press,
+  pressElement,
   readStoredCard,
   setTitle,
-  startMeetingCard,
+  startBlankCard,
   typeText,
   waitForEditor,
 } from '../../../test/support/appDriver';
 import { buildCard } from '../../../test/support/cardFactory';
-import { createSolidJpeg } from '../../../test/support/testImages';
 import { createTestPhone } from '../../../test/support/testPhone';
 import { createRuntime } from '../../contexts/createRuntime';
-
-const createPhoto = () => createSolidJpeg({ width: 400, height: 300 });
 
 /** Launches with one card per title, each edited a day after the one before. */
 async function launchWithCards(titles: string[]) {
@@ -31,7 +31,7 @@ async function launchWithCards(titles: string[]) {
 }
 
 async function showSavedCard(title: string) {
-  const phone = await startMeetingCard(await createPhoto());
+  const phone = await startBlankCard();
   await setTitle(title);
   await press('Back');
   return phone;
@@ -83,6 +83,16 @@ test('cancelling the confirmation keeps the card', async () => {
   expect(await phone.readStoredCards()).toHaveLength(1);
 });
 
+test('a double tap on Delete does not also confirm', async () => {
+  const phone = await showSavedCard('West Exit');
+  await longPress(/^West Exit/);
+  await press('Delete');
+
+  await pressElement(screen.getByRole('button', { name: 'Delete' }), { delayMs: 150 });
+
+  expect(await phone.readStoredCards()).toHaveLength(1);
+});
+
 test("deleting removes the card's files", async () => {
   const phone = await showSavedCard('West Exit');
   await longPress(/^West Exit/);
@@ -121,7 +131,7 @@ describe('templates', () => {
     const phone = await launchApp();
     await press('Pickup', 'radio');
     await press('Airport');
-    await pickFromLibrary(phone, [await createPhoto()]);
+    await pickFromLibrary(phone, [await createBlankPhoto()]);
     await waitForEditor();
     return phone;
   }
@@ -165,12 +175,22 @@ describe('templates', () => {
     expect((await readStoredCard(phone)).title).toBe('Welcome home');
   });
 
+  test('an unrelated edit keeps the title after a change of language', async () => {
+    const phone = await startAirportPickup();
+    phone.device.store.setState({ localeTag: 'de-DE' });
+    await changeAppState('active');
+
+    await press('Pfeil');
+
+    expect((await readStoredCard(phone)).title).toBe('Airport pickup');
+  });
+
   test('the picker starts a card with the layout of the template', async () => {
     const phone = await launchApp();
     await press('See all');
     await press('Guest space');
 
-    await pickFromLibrary(phone, [await createPhoto()]);
+    await pickFromLibrary(phone, [await createBlankPhoto()]);
 
     expect((await readStoredCard(phone)).layout).toBe('photoOnly');
   });

@@ -1,25 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   chooseCentralStation,
-  flushUpdates,
+  createBlankPhoto,
   openPreview,
   press,
+  pressElement,
   readStoredCard,
   relaunchApp,
   setCondition,
   setTitle,
   shareCard,
+  startBlankCard,
   startMeetingCard,
   startRouteCard,
 } from '../../../test/support/appDriver';
-import { createSolidJpeg } from '../../../test/support/testImages';
 import { readSample } from '../../../test/support/testPhone';
 
-const createPhoto = () => createSolidJpeg({ width: 400, height: 300 });
-
 async function previewBlankCard() {
-  const phone = await startMeetingCard(await createPhoto());
+  const phone = await startBlankCard();
   await openPreview();
   return phone;
 }
@@ -63,6 +62,15 @@ describe('status', () => {
   });
 });
 
+test('looking at Photo only is not an edit', async () => {
+  const phone = await previewBlankCard();
+  await shareCard(phone);
+
+  await press('Photo only', 'radio');
+
+  expect(await readStoredCard(phone)).toMatchObject({ layout: 'photoOnly', status: 'exported' });
+});
+
 test('Share sends the file that Preview displays', async () => {
   const phone = await previewBlankCard();
 
@@ -74,22 +82,27 @@ test('Share sends the file that Preview displays', async () => {
   );
 });
 
-test('Share tapped twice opens one share sheet, and a later share works', async () => {
+test('Share tapped twice opens one share sheet', async () => {
   const phone = await previewBlankCard();
   const shareButton = screen.getByRole('button', { name: 'Share' });
 
-  await act(async () => [1, 2].forEach(() => fireEvent.press(shareButton)));
-  await flushUpdates();
-  expect(phone.device.store.getState().sharedPaths).toHaveLength(1);
+  await pressElement(shareButton);
+  await pressElement(shareButton, { delayMs: 150 });
 
-  await press('Back');
-  await openPreview();
+  expect(phone.device.store.getState().sharedPaths).toHaveLength(1);
+});
+
+test('a card can be shared again', async () => {
+  const phone = await previewBlankCard();
   await shareCard(phone);
+
+  await shareCard(phone);
+
   expect(phone.device.store.getState().sharedPaths).toHaveLength(2);
 });
 
 test('a route whose last photo is missing shows an error and cannot be shared', async () => {
-  const photo = await createPhoto();
+  const photo = await createBlankPhoto();
   const phone = await startRouteCard([photo, photo, photo, photo]);
   phone.fileContents.delete((await readStoredCard(phone)).layers[3].sourceUri);
   await relaunchApp(phone);
@@ -126,6 +139,22 @@ describe('face check', () => {
     expect(screen.queryByText(/still visible/)).toBeNull();
   });
 
+  test('after a tap on Hide, nothing is shared until every step is covered', async () => {
+    const phone = await startRouteCard([readSample('station-gate'), readSample('street-corner')]);
+    const { vision } = phone.services;
+    const { detectFaces } = vision;
+    let finishDetection;
+    const pendingDetection = new Promise((resolve) => (finishDetection = resolve));
+    vision.detectFaces = jest.fn(() => pendingDetection).mockImplementationOnce(detectFaces);
+    await openPreview();
+
+    await press('Hide');
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+    await act(async () => finishDetection([]));
+    expect(await screen.findByRole('button', { name: 'Share', disabled: false })).toBeOnTheScreen();
+  });
+
   test('a failed check says so instead of implying that there are no faces', async () => {
     const phone = await startMeetingCard();
     await setCondition(phone, 'visionFails', true);
@@ -137,7 +166,7 @@ describe('face check', () => {
 });
 
 test('a past date is pointed out', async () => {
-  await startMeetingCard(await createPhoto());
+  await startBlankCard();
   await press('Date/time');
   await press('Today', 'radio');
   await press(/^Date,/);
@@ -150,7 +179,7 @@ test('a past date is pointed out', async () => {
 });
 
 test('Copy details puts the title, coordinates and link on the clipboard', async () => {
-  const phone = await startMeetingCard(await createPhoto());
+  const phone = await startBlankCard();
   await setTitle('West Exit');
   await chooseCentralStation();
   await press('Use this spot');

@@ -29,6 +29,15 @@ test('several photos are added in the order picked, as one undo step', async () 
   expect(await readWidths(phone)).toEqual([101]);
 });
 
+test('a new route of several photos ends with Arrive', async () => {
+  const phone = await startRoute(101, 102);
+
+  expect(await readLayers(phone)).toMatchObject([
+    { direction: 'straight' },
+    { direction: 'arrive' },
+  ]);
+});
+
 test('the picker is limited to the remaining steps', async () => {
   const phone = await startRoute(101, 102, 103);
   await press(/Add step/);

@@ -3,16 +3,16 @@ import { screen } from '@testing-library/react-native';
 import {
   addMeetingCard,
   changeAppState,
+  createBlankPhoto,
   launchApp,
   press,
   readStoredCard,
   relaunchApp,
 } from '../../../test/support/appDriver';
-import { createSolidJpeg } from '../../../test/support/testImages';
 
 async function chooseGerman() {
   const phone = await launchApp();
-  await press('Settings', 'tab');
+  await press('Settings');
   await press(/^Language/);
   await press('Deutsch', 'radio');
   return phone;
@@ -21,7 +21,7 @@ async function chooseGerman() {
 test('a language override takes effect at once', async () => {
   await chooseGerman();
 
-  expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Einstellungen' })).toBeOnTheScreen();
 });
 
 test('a language override survives a restart', async () => {
@@ -29,7 +29,7 @@ test('a language override survives a restart', async () => {
 
   await relaunchApp(phone);
 
-  expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Einstellungen' })).toBeOnTheScreen();
 });
 
 test('a changed system language is followed on return to the app', async () => {
@@ -38,15 +38,15 @@ test('a changed system language is followed on return to the app', async () => {
 
   await changeAppState('active');
 
-  expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Einstellungen' })).toBeOnTheScreen();
 });
 
 test('the default colour applies to the next arrow', async () => {
   const phone = await launchApp();
-  await press('Settings', 'tab');
+  await press('Settings');
   await press('Green', 'radio');
-  await press('History', 'tab');
-  await addMeetingCard(phone, await createSolidJpeg({ width: 400, height: 300 }));
+  await press('History');
+  await addMeetingCard(phone, await createBlankPhoto());
 
   await press('Arrow');
 

@@ -3,16 +3,15 @@ import { screen } from '@testing-library/react-native';
 import {
   press,
   readStoredCard,
+  relaunchApp,
   setCondition,
+  startBlankCard,
   startMeetingCard,
   typeText,
   waitForEditor,
 } from '../../../test/support/appDriver';
-import { createSolidJpeg } from '../../../test/support/testImages';
 import { addDays, getDatePart, toLocalDateTime } from '../../domain/localDateTime';
 
-const startBlankCard = async () =>
-  startMeetingCard(await createSolidJpeg({ width: 400, height: 300 }));
 const readLayer = async (phone) => (await readStoredCard(phone)).layers[0];
 
 describe('Faces', () => {
@@ -150,6 +149,17 @@ describe('Crop', () => {
     await press('Cancel');
 
     expect((await readLayer(phone)).crop.w).toBe(1);
+  });
+
+  test('applying an unchanged crop is not an edit', async () => {
+    await relaunchApp(await startBlankCard());
+    await press(/^Untitled card/);
+    await press('Crop');
+    await press('Reset');
+
+    await press('Apply');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
   test('Reset returns to the whole photo', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   changeAppState,
+  createBlankPhoto,
   flushUpdates,
   launchApp,
   pickFromLibrary,
@@ -10,15 +11,13 @@ import {
   relaunchApp,
   setCondition,
   setTitle,
-  startMeetingCard,
+  startBlankCard,
   startRouteCard,
   typeText,
   waitForEditor,
 } from '../../../test/support/appDriver';
-import { createSolidJpeg } from '../../../test/support/testImages';
 import { createTestPhone } from '../../../test/support/testPhone';
 
-const createPhoto = () => createSolidJpeg({ width: 400, height: 300 });
 const NOT_AN_IMAGE = new TextEncoder().encode('This is not an image.');
 
 describe('library', () => {
@@ -39,7 +38,7 @@ describe('library', () => {
     await launchApp(phone);
     await press('New meeting card');
 
-    await pickFromLibrary(phone, [await createPhoto()]);
+    await pickFromLibrary(phone, [await createBlankPhoto()]);
 
     expect(await screen.findByText(/70 megapixels and 100 MB/)).toBeOnTheScreen();
   });
@@ -54,7 +53,7 @@ describe('library', () => {
   });
 
   test('a pick for step 3 that outlives the process is added after steps 1 and 2', async () => {
-    const photo = await createPhoto();
+    const photo = await createBlankPhoto();
     const phone = await startRouteCard([photo, photo]);
     const { layers } = await readStoredCard(phone);
     await press(/Add step/);
@@ -93,6 +92,19 @@ describe('camera', () => {
     await press('Back');
 
     expect(await screen.findByRole('button', { name: /^Untitled card/ })).toBeOnTheScreen();
+  });
+
+  test('a photo that could not be stored can be used again', async () => {
+    const phone = await openCamera();
+    await press('Take photo');
+    await setCondition(phone, 'storageFull', true);
+    await press('Use photo');
+    await setCondition(phone, 'storageFull', false);
+
+    await press('Use photo');
+    await waitForEditor();
+
+    expect(await phone.readStoredCards()).toHaveLength(1);
   });
 
   test('Retake discards the photo', async () => {
@@ -140,7 +152,7 @@ describe('shared-in photo', () => {
 
   test('at cold start it opens one new meeting card and deletes the temporary copy', async () => {
     const phone = createTestPhone();
-    phone.device.sharePhotoIn(await createPhoto());
+    phone.device.sharePhotoIn(await createBlankPhoto());
 
     await launchApp(phone);
     await waitForEditor();
@@ -150,12 +162,12 @@ describe('shared-in photo', () => {
   });
 
   test('during an edit it opens one new card and keeps the edit', async () => {
-    const phone = await startMeetingCard(await createPhoto());
+    const phone = await startBlankCard();
     await press('Text');
     await press('Edit text');
     await typeText('Text on the photo', 'Exit 3');
 
-    await sharePhotoIn(phone, await createPhoto());
+    await sharePhotoIn(phone, await createBlankPhoto());
     await waitForEditor();
     await flushUpdates();
 
@@ -166,7 +178,7 @@ describe('shared-in photo', () => {
   });
 
   test('a corrupt share shows a message and leaves the open card open', async () => {
-    const phone = await startMeetingCard(await createPhoto());
+    const phone = await startBlankCard();
     await setTitle('West Exit');
 
     await sharePhotoIn(phone, NOT_AN_IMAGE);

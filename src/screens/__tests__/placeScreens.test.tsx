@@ -1,27 +1,25 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DEVICE_POSITION } from '../../../dev/fakes/createFakeServices';
 import {
   addMeetingCard,
   chooseCentralStation,
+  createBlankPhoto,
   flushUpdates,
   openPreview,
   press,
+  pressElement,
   readStoredCard,
   setCondition,
   shareCard,
-  startMeetingCard,
+  startBlankCard,
   typeText,
 } from '../../../test/support/appDriver';
-import { createMapImage } from '../../../test/support/mapImage';
 import { dragMap } from '../../../test/support/mapGestures';
+import { createMapImage } from '../../../test/support/mapImage';
 import { decodeQrCode } from '../../../test/support/qrDecoder';
-import { createSolidJpeg } from '../../../test/support/testImages';
 import { createTestPhone } from '../../../test/support/testPhone';
 
-const createPhoto = () => createSolidJpeg({ width: 400, height: 300 });
-const startBlankCard = async (phone = createTestPhone()) =>
-  startMeetingCard(await createPhoto(), phone);
 const search = (query: string) => typeText('Station, landmark or town', query);
 const readPlace = async (phone) => (await readStoredCard(phone)).place;
 
@@ -98,6 +96,17 @@ describe('search', () => {
     expect(await screen.findByText('Search needs a connection')).toBeOnTheScreen();
   });
 
+  test('a failed search can be retried', async () => {
+    const phone = await openSearch();
+    await setCondition(phone, 'searchFails', true);
+    await search('Central');
+    await setCondition(phone, 'searchFails', false);
+
+    await press('Retry');
+
+    expect(await screen.findByText('Central Station')).toBeOnTheScreen();
+  });
+
   test('a slow reply shows a spinner, then the connection message at 8 s', async () => {
     const phone = await openSearch();
     await setCondition(phone, 'stalled', true);
@@ -131,7 +140,7 @@ describe('search', () => {
   test("another card's place is offered before typing", async () => {
     const phone = await startCardAtCentralStation();
     await press('Back');
-    await addMeetingCard(phone, await createPhoto());
+    await addMeetingCard(phone, await createBlankPhoto());
 
     await press('Map');
 
@@ -244,7 +253,7 @@ describe('Pin adjust', () => {
 
     await press('Back');
 
-    expect(screen.getByRole('tab', { name: 'History' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'History' })).toBeOnTheScreen();
   });
 
   test('a removed place comes back with Undo', async () => {
@@ -254,7 +263,7 @@ describe('Pin adjust', () => {
     await press('Remove place');
     expect(await readPlace(phone)).toBeNull();
 
-    await act(async () => fireEvent.press(screen.getByText('Undo')));
+    await pressElement(screen.getByText('Undo'));
 
     expect(await readPlace(phone)).toEqual(place);
   });
@@ -306,6 +315,35 @@ describe('map image', () => {
     await act(async () => downloads[0](await createMapImage()));
 
     expect(phone.fileContents.has((await readPlace(phone)).mapImageUri)).toBe(true);
+  });
+
+  test('renaming the place offline keeps its image', async () => {
+    const phone = await startCardAtCentralStation();
+    const { mapImageUri } = await readPlace(phone);
+    await setCondition(phone, 'offline', true);
+    await press('Map');
+    await press(/^Move the pin/);
+    await press('Edit name and address');
+    await typeText('Name', 'North Gate');
+    await press('Done');
+
+    await press('Use this spot');
+
+    expect(await readPlace(phone)).toMatchObject({ name: 'North Gate', mapImageUri });
+  });
+
+  test('Share waits for the download, so the shared file is not replaced', async () => {
+    const phone = createTestPhone();
+    const downloads = deferCalls(phone.services.maps, 'downloadImage');
+    await startCardAtCentralStation(phone);
+    await openPreview();
+    await press('Share');
+
+    await act(async () => downloads[0](await createMapImage()));
+    await waitFor(() => expect(phone.device.store.getState().sharedPaths).toHaveLength(1));
+    await flushUpdates();
+
+    expect(phone.fileContents.has(phone.device.store.getState().sharedPaths[0])).toBe(true);
   });
 
   test('a late image does not attach to a newer pin', async () => {

@@ -1,9 +1,9 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform, StyleSheet, useColorScheme } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '..';
-import { DARK_PALETTE, LIGHT_PALETTE } from '../../theme/palette';
+import { usePalette } from '../../theme/themedStyles';
 
 /** Uses the imperative API: the library's component reopens its dialog when a handler changes. */
 function DialogPicker({ mode, value, uses24HourClock, onChange, onClose }: DateTimePickerProps) {
@@ -31,7 +31,7 @@ function DialogPicker({ mode, value, uses24HourClock, onChange, onClose }: DateT
 }
 
 function InlinePicker({ mode, value, locale, uses24HourClock, onChange }: DateTimePickerProps) {
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const palette = usePalette();
 
   return (
     <NativePicker

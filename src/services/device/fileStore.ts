@@ -2,20 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { StorageFullError, type FileStore } from '../fileStore';
-
-/** Writes begin to fail while the file system still reports a few free megabytes. */
-const RESERVED_BYTE_COUNT = 16 * 1024 * 1024;
+import { isDiskFull } from './isDiskFull';
 
 export function getSandboxFile(path: string): File {
   return new File(Paths.document, path);
-}
-
-/** expo-file-system has no error type for a full disk, and iOS localises its messages. */
-function isDiskFull(error: unknown, byteCount: number): boolean {
-  return (
-    /ENOSPC|No space left/.test(String(error)) ||
-    Paths.availableDiskSpace < byteCount + RESERVED_BYTE_COUNT
-  );
 }
 
 async function writeFile(path: string, bytes: Uint8Array): Promise<void> {

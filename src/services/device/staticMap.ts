@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { imageDimensionsFromData } from 'image-dimensions';
 
+import { ANNOTATION_COLORS } from '../../domain/annotationColors';
 import type { Coordinates } from '../../domain/coordinates';
 import { MAP_IMAGE_SIZE } from '../places';
 
@@ -14,7 +15,7 @@ export interface MapboxSettings {
 export const MAPBOX_STYLE_ID = 'mapbox/streets-v12';
 
 const ZOOM = 16;
-const PIN_COLOR = 'e5322d';
+const PIN_COLOR = ANNOTATION_COLORS.red.slice(1).toLowerCase();
 const PIXEL_RATIO = 2;
 
 function buildStaticMapUrl({ baseUrl, accessToken }: MapboxSettings, center: Coordinates): string {

@@ -7,7 +7,9 @@ import {
 } from 'expo-image-manipulator';
 
 import type { Size } from '../../domain/geometry';
+import { StorageFullError } from '../fileStore';
 import type { ConversionOptions } from '../photos';
+import { isDiskFull } from './isDiskFull';
 
 const SAVE_OPTIONS = {
   jpeg: { format: SaveFormat.JPEG, compress: 0.92 },
@@ -28,7 +30,11 @@ async function saveImage(uri: string, { format, transform }: TemporaryImageOptio
     decodedImage = await context.renderAsync();
     transform(context, { width: decodedImage.width, height: decodedImage.height });
     transformedImage = await context.renderAsync();
-    return new File((await transformedImage.saveAsync(SAVE_OPTIONS[format])).uri);
+    const saved = await transformedImage.saveAsync(SAVE_OPTIONS[format]).catch((error: unknown) => {
+      if (!isDiskFull(error)) throw error;
+      throw new StorageFullError('No space for the converted image.', { cause: error });
+    });
+    return new File(saved.uri);
   } finally {
     // A decoded 48 MP photo holds 190 MB, too much to leave to the garbage collector.
     transformedImage?.release();

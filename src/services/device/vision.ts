@@ -6,7 +6,8 @@ import TextRecognition, {
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import { clamp, type Point, type Rect, type Size } from '../../domain/geometry';
-import type { PhotoRegion, RecognizedLine, Vision } from '../vision';
+import type { RecognizedLine } from '../../domain/recognizedText';
+import type { PhotoRegion, Vision } from '../vision';
 import { getSandboxFile } from './fileStore';
 import { withTemporaryImage } from './temporaryImage';
 

@@ -1,4 +1,4 @@
-import { CJK_RANGES } from '../../domain/text';
+import { CJK_RANGES, foldText } from '../../domain/text';
 
 // Conjoining jamo (U+1100 to U+11FF) are excluded: they are a syllable still being composed.
 const ALPHABETIC_RANGES = 'a-z0-9\\u0250-\\u10ff\\u1200-\\u1fff';
@@ -28,10 +28,7 @@ export type HanVariants = ReadonlyMap<string, string>;
 
 /** Removes differences of case, accent, character width, kana type and apostrophe. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
+  return foldText(text)
     .normalize('NFC')
     .replace(/[\u30a1-\u30f6]/g, (katakana) =>
       String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),

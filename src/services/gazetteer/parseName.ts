@@ -1,3 +1,4 @@
+import { applyReplacements } from '../../domain/text';
 import type { PlaceCategory } from '../places';
 import { tokenizeText, type HanVariants } from './normalizeText';
 import {
@@ -13,13 +14,6 @@ export interface ParsedName {
   tokens: string[];
   /** The category that a generic word names, if the text has one. */
   category: PlaceCategory | null;
-}
-
-export function applyReplacements(text: string, replacements: [RegExp, string][]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
 }
 
 /** Parses a record's name in the build and a query in the app, so that both agree. */

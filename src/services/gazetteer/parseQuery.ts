@@ -1,5 +1,6 @@
+import { applyReplacements } from '../../domain/text';
 import type { HanVariants } from './normalizeText';
-import { applyReplacements, parseName, type ParsedName } from './parseName';
+import { parseName, type ParsedName } from './parseName';
 import { COMPLETION_WORDS, EXIT_REPLACEMENTS } from './vocabulary';
 
 const MAX_TOKEN_COUNT = 32;

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../domain/coordinates';
+import { containsCjk } from '../../domain/text';
 import type { PlaceCategory } from '../places';
 import type { SqlDatabase, SqlValue } from '../sqlDatabase';
-import { containsCjk } from '../../domain/text';
 import { HAN_PATTERN, type HanVariants } from './normalizeText';
 import type { ParsedName } from './parseName';
 import { CATEGORIES, createSearchKey, UNITS_PER_DEGREE } from './storageFormat';

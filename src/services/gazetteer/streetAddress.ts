@@ -1,5 +1,5 @@
-import type { NameMatch } from './matchName';
 import { containsCjk } from '../../domain/text';
+import type { NameMatch } from './matchName';
 import { STREET_PREFIXES, STREET_SUFFIXES } from './vocabulary';
 
 const STREET_COMPOUND_PATTERN = /.(strasse|weg|allee|gasse)$/;

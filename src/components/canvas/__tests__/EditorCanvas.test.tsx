@@ -6,9 +6,10 @@ import {
   dragOnCanvas,
   pinchCanvas,
   rotateSelection,
+  startGesture,
   tapCanvas,
 } from '../../../../test/support/canvasGestures';
-import { buildShape, renderEditorCanvas, startGesture } from './canvasHarness';
+import { buildShape, renderEditorCanvas } from './canvasHarness';
 
 const CENTER = { x: 200, y: 150 };
 

@@ -1,11 +1,9 @@
 import { Picture, Skia } from '@shopify/react-native-skia';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { createRef, Profiler, useState } from 'react';
-import { DeviceEventEmitter } from 'react-native';
-import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { CANVAS_SIZE, layOutCanvas } from '../../../../test/support/canvasGestures';
+import { CANVAS_SIZE, flushFrames, layoutCanvas } from '../../../../test/support/canvasGestures';
 import { buildAnnotation, buildLayer } from '../../../../test/support/cardFactory';
 import { latinFonts } from '../../../../test/support/nodeFonts';
 import { rasterizeDrawing } from '../../../../test/support/skiaPixels';
@@ -33,34 +31,10 @@ export function buildShape(type, { x = 200, y = 150, width = 80, height = 60, ro
   return setAnnotationBox(annotation, buildLayer(CANVAS_SIZE), box);
 }
 
-/** Lets Reanimated run its mappers, which Jest schedules with timers. */
-export async function flushFrames() {
-  for (let count = 0; count < 4; count += 1) {
-    await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
-  }
-}
-
 export async function captureCanvas() {
   await flushFrames();
   const picture = screen.UNSAFE_getByType(Picture).props.picture.get();
   return rasterizeDrawing(CANVAS_SIZE, (canvas) => canvas.drawPicture(picture));
-}
-
-/** Starts a gesture and leaves it active, which `fireGestureHandler` cannot do. */
-export async function startGesture(testId, payload = {}) {
-  const { handlerTag } = getByGestureTestId(testId);
-  const baseEvent = { handlerTag, numberOfPointers: 1, ...payload };
-  const emitEvent = (name, event) =>
-    act(async () => DeviceEventEmitter.emit(name, { ...baseEvent, ...event }));
-  const changeState = (oldState, state) =>
-    emitEvent('onGestureHandlerStateChange', { oldState, state });
-
-  await changeState(State.UNDETERMINED, State.BEGAN);
-  await changeState(State.BEGAN, State.ACTIVE);
-  return {
-    update: (event) => emitEvent('onGestureHandlerEvent', { state: State.ACTIVE, ...event }),
-    end: () => changeState(State.ACTIVE, State.END),
-  };
 }
 
 /** Renders a canvas whose selection follows `onSelect`, but whose layer never changes. */
@@ -85,7 +59,7 @@ export async function renderEditorCanvas(annotations, initialSelectedId = null) 
       </Profiler>
     </GestureHandlerRootView>,
   );
-  layOutCanvas();
+  layoutCanvas();
   await flushFrames();
 
   /** Returns the box that the latest `onChange` reported, rounded to 2 decimals. */

@@ -2,18 +2,11 @@ import { Skia } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
-import { CANVAS_SIZE } from '../../../../test/support/canvasGestures';
+import { CANVAS_SIZE, flushFrames, startGesture } from '../../../../test/support/canvasGestures';
 import { getColorAt, rasterizeDrawing } from '../../../../test/support/skiaPixels';
 import { ANNOTATION_COLORS } from '../../../domain/annotationColors';
 import { drawAnnotations } from '../../../rendering/annotations/drawAnnotations';
-import {
-  buildShape,
-  captureCanvas,
-  flushFrames,
-  PHOTO_COLOR,
-  renderEditorCanvas,
-  startGesture,
-} from './canvasHarness';
+import { buildShape, captureCanvas, PHOTO_COLOR, renderEditorCanvas } from './canvasHarness';
 
 const DRAG_START = { x: 200, y: 150, translationX: 0, translationY: 0 };
 

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   CANVAS_SIZE,
   dragCropFrame,
-  layOutCropCanvas,
+  layoutCropCanvas,
 } from '../../../../test/support/canvasGestures';
 import { getColorAt } from '../../../../test/support/skiaPixels';
 import { ANNOTATION_COLORS } from '../../../domain/annotationColors';
@@ -40,7 +40,7 @@ async function renderCropCanvas(ratio = 'free', annotations = []) {
     />,
     { wrapper: GestureHandlerRootView },
   );
-  layOutCropCanvas();
+  layoutCropCanvas();
   return onChange;
 }
 

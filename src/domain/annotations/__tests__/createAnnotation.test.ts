@@ -7,7 +7,7 @@ import { getThickness, setThickness, THICKNESSES } from '../thickness';
 
 const TYPES = ['arrow', 'circle', 'text', 'mosaic'];
 
-function createOn(layer, type, visibleRect = getCropRect(layer)) {
+function createAnnotationOnLayer(layer, type, visibleRect = getCropRect(layer)) {
   const text = 'Second floor, outside the ticket gates';
   return createAnnotation({ id: 'new', type, color: '#E5322D', text, layer, visibleRect });
 }
@@ -21,7 +21,7 @@ describe.each(TYPES)('a new %s', (type) => {
   ])('is valid and entirely visible on %s', (_name, size, zoomedRect) => {
     const layer = buildLayer(size);
     const visibleRect = zoomedRect ?? getCropRect(layer);
-    const annotation = createOn(layer, type, visibleRect);
+    const annotation = createAnnotationOnLayer(layer, type, visibleRect);
     const bounds = getBoxBounds(getAnnotationBox(annotation, layer));
 
     cardSchema.parse(buildCard({ layers: [{ ...layer, annotations: [annotation] }] }));
@@ -34,13 +34,14 @@ describe.each(TYPES)('a new %s', (type) => {
 
 test('consecutive annotations get different positions', () => {
   const layer = buildLayer();
-  for (let count = 0; count < 7; count += 1) layer.annotations.push(createOn(layer, 'circle'));
+  for (let count = 0; count < 7; count += 1)
+    layer.annotations.push(createAnnotationOnLayer(layer, 'circle'));
   expect(new Set(layer.annotations.map(({ y }) => y)).size).toBe(7);
 });
 
 describe.each(['arrow', 'circle'])('the thickness of an %s', (type) => {
   const layer = buildLayer();
-  const annotation = createOn(layer, type);
+  const annotation = createAnnotationOnLayer(layer, type);
 
   test('starts as medium', () => {
     expect(getThickness(annotation, layer)).toBe('medium');
@@ -56,8 +57,16 @@ describe.each(['arrow', 'circle'])('the thickness of an %s', (type) => {
 
 test('a label added after an arrow starts at its tail, clear of the head', () => {
   const layer = buildLayer();
-  const arrow = createOn(layer, 'arrow');
-  const label = createOn({ ...layer, annotations: [arrow] }, 'text');
+  const arrow = createAnnotationOnLayer(layer, 'arrow');
+  const label = createAnnotationOnLayer({ ...layer, annotations: [arrow] }, 'text');
   expect(label.y + label.h).toBeGreaterThan(arrow.y);
   expect(label.y + label.h).toBeLessThan(arrow.y + arrow.h / 4);
+});
+
+test('an arrow added at a moderate zoom has its usual size on the card', () => {
+  const layer = buildLayer();
+  const zoomedRect = { x: 0, y: 0, width: 1000, height: 750 };
+  expect(createAnnotationOnLayer(layer, 'arrow', zoomedRect).h).toBeCloseTo(
+    createAnnotationOnLayer(layer, 'arrow').h,
+  );
 });

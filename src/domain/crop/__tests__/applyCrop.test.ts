@@ -3,17 +3,22 @@ import * as fc from 'fast-check';
 import { buildAnnotation, buildLayer } from '../../../../test/support/cardFactory';
 import { applyCrop } from '../applyCrop';
 
-const between = (min, max) => fc.double({ min, max, noNaN: true });
+const createDoubleArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 const cropArbitrary = fc
-  .record({ left: between(0, 1), top: between(0, 1), w: between(0.02, 1), h: between(0.02, 1) })
+  .record({
+    left: createDoubleArbitrary(0, 1),
+    top: createDoubleArbitrary(0, 1),
+    w: createDoubleArbitrary(0.02, 1),
+    h: createDoubleArbitrary(0.02, 1),
+  })
   .map(({ left, top, w, h }) => ({ x: left * (1 - w), y: top * (1 - h), w, h }));
 const annotationArbitrary = fc
   .record({
-    x: between(-0.5, 1),
-    y: between(-0.5, 1),
-    w: between(0.01, 1),
-    h: between(0.01, 1),
-    rotation: between(0, 360),
+    x: createDoubleArbitrary(-0.5, 1),
+    y: createDoubleArbitrary(-0.5, 1),
+    w: createDoubleArbitrary(0.01, 1),
+    h: createDoubleArbitrary(0.01, 1),
+    rotation: createDoubleArbitrary(0, 360),
   })
   .map(buildAnnotation);
 

@@ -51,13 +51,17 @@ describe('on iOS', () => {
 describe('on Android', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
-  test('opens one dialog across renders and dismisses it on unmount', () => {
+  test('opens one dialog across renders', () => {
     render(createPicker());
     screen.rerender(createPicker());
-    screen.unmount();
     expect(DateTimePickerAndroid.open.mock.calls).toEqual([
       [expect.objectContaining({ mode: 'time', value: VALUE, is24Hour: true })],
     ]);
+  });
+
+  test('dismisses the dialog on unmount', () => {
+    render(createPicker());
+    screen.unmount();
     expect(DateTimePickerAndroid.dismiss.mock.calls).toEqual([['time']]);
   });
 

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { StorageFullError } from '../../fileStore';
 import { incomingFiles } from '../incomingFiles';
 import { mockDecodedImage, SAVED_BYTES } from './manipulatorMock';
 
@@ -54,6 +55,14 @@ describe('convertImage', () => {
     const { image } = mockDecodedImage();
     await incomingFiles.convertImage('file:///a', { maxEdge: 3072, format });
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format }));
+  });
+
+  test('reports a full disk as StorageFullError', async () => {
+    const { image } = mockDecodedImage();
+    image.saveAsync.mockRejectedValue(new Error('write failed: ENOSPC'));
+    await expect(incomingFiles.convertImage('file:///a', JPEG_OPTIONS)).rejects.toThrow(
+      StorageFullError,
+    );
   });
 
   test('releases native memory when encoding fails', async () => {

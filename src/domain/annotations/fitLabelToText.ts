@@ -9,7 +9,7 @@ const MAX_PHOTO_FRACTION = 0.94;
  * Refits the box to `text`, keeping its centre and font size. The font shrinks only when the label
  * would exceed the cropped photo. `measureLabel` may use any fixed font size.
  */
-export function setLabelText(
+export function fitLabelToText(
   annotation: Annotation,
   layer: LayerGeometry,
   text: string,
