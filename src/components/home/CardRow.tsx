@@ -49,42 +49,46 @@ export const CardRow = memo(function CardRow({ summary }: { summary: CardSummary
 
   return (
     <SwipeToDelete onDelete={confirmDeletion}>
-      <Touchable
-        aria-label={`${title}, ${subtitle}`}
-        accessibilityActions={[
-          { name: 'showActions', label: t('cardList.moreActions') },
-          { name: 'delete', label: t('common.delete') },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' ? confirmDeletion() : showActions()
-        }
-        onPress={actions.openCard}
-        onLongPress={showActions}
-        style={styles.summary}
-      >
-        <View style={styles.thumbnailFrame}>
-          <Icon name="image-outline" color="textSecondary" />
-          {summary.thumbnailUri !== '' && (
-            <Image
-              source={{ uri: services.files.getUri(summary.thumbnailUri) }}
-              style={styles.thumbnail}
-            />
-          )}
-        </View>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
-      </Touchable>
-      <FavoriteButton
-        isFavorite={summary.isFavorite}
-        variant="plain"
-        onToggle={actions.toggleFavorite}
-      />
+      {(isSwiped) => (
+        <>
+          <Touchable
+            aria-label={`${title}, ${subtitle}`}
+            accessibilityActions={[
+              { name: 'showActions', label: t('cardList.moreActions') },
+              { name: 'delete', label: t('common.delete') },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' ? confirmDeletion() : showActions()
+            }
+            onPress={() => !isSwiped && actions.openCard()}
+            onLongPress={showActions}
+            style={styles.summary}
+          >
+            <View style={styles.thumbnailFrame}>
+              <Icon name="image-outline" color="textSecondary" />
+              {summary.thumbnailUri !== '' && (
+                <Image
+                  source={{ uri: services.files.getUri(summary.thumbnailUri) }}
+                  style={styles.thumbnail}
+                />
+              )}
+            </View>
+            <View style={styles.text}>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
+              </AppText>
+            </View>
+          </Touchable>
+          <FavoriteButton
+            isFavorite={summary.isFavorite}
+            variant="plain"
+            onToggle={actions.toggleFavorite}
+          />
+        </>
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,8 +17,14 @@ function replaceOpenRow(row: SwipeableMethods | null) {
   openRow = row;
 }
 
+interface SwipeToDeleteProps {
+  onDelete(): void;
+  /** `isSwiped` is true from the start of a swipe until the row has closed. */
+  children(isSwiped: boolean): ReactNode;
+}
+
 /** A row surface that reveals Delete on a swipe to the left. Screen readers use a row action. */
-export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rowRef = useRef<SwipeableMethods>(null);
@@ -55,9 +61,9 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
       overshootRight={false}
       renderRightActions={renderDeleteButton}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.content}
     >
-      {/* The end of a swipe must not count as a press on the row. */}
-      <View style={[styles.content, isSwiped && styles.inert]}>{children}</View>
+      {children(isSwiped)}
     </Swipeable>
   );
 }
@@ -65,7 +71,6 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
 const useStyles = createThemedStyles((palette) => ({
   container: getSurfaceStyle(palette, RADIUS.row),
   content: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.surface },
-  inert: { pointerEvents: 'none' },
   deleteButton: {
     flex: 1,
     minWidth: 88,
