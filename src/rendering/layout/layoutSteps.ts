@@ -67,10 +67,15 @@ function layoutWideStep(layer: PhotoLayer, context: LayoutContext): Block {
   return arrangeColumn([layoutCaption(layer, STEP_WIDTH, context), photo], 20);
 }
 
-function layoutSideBySideStep(layer: PhotoLayer, context: LayoutContext): Block {
+/** `columnWidth` is the same for all steps, so that their captions are aligned. */
+function layoutSideBySideStep(
+  layer: PhotoLayer,
+  columnWidth: number,
+  context: LayoutContext,
+): Block {
   const photo = createPhoto(layer, fitPhoto(layer, SIDE_PHOTO_BOUNDS), PHOTO_CORNERS);
-  const caption = layoutCaption(layer, STEP_WIDTH - photo.width - COLUMN_GAP, context);
-  return arrangeRow([photo, caption], COLUMN_GAP);
+  const caption = layoutCaption(layer, STEP_WIDTH - columnWidth - COLUMN_GAP, context);
+  return arrangeRow([{ ...photo, width: columnWidth }, caption], COLUMN_GAP);
 }
 
 function layoutBadge(stepNumber: number, context: LayoutContext): Block {
@@ -97,10 +102,17 @@ export function layoutSteps(layers: PhotoLayer[], context: LayoutContext): Block
   const hasCaptions = layers.some((layer) => layer.direction || layer.instruction.trim());
   // A single step has the height to spare for a wide photo of any landscape shape.
   const maxSideAspectRatio = layers.length === 1 ? 1 : PANORAMA_ASPECT_RATIO;
+  const sideLayers = layers.filter(
+    (layer) => hasCaptions && getAspectRatio(layer) <= maxSideAspectRatio,
+  );
+  const columnWidth = Math.max(
+    ...sideLayers.map((layer) => fitPhoto(layer, SIDE_PHOTO_BOUNDS).width),
+  );
 
   const steps = layers.map((layer, index) => {
-    const isWide = !hasCaptions || getAspectRatio(layer) > maxSideAspectRatio;
-    const content = isWide ? layoutWideStep(layer, context) : layoutSideBySideStep(layer, context);
+    const content = sideLayers.includes(layer)
+      ? layoutSideBySideStep(layer, columnWidth, context)
+      : layoutWideStep(layer, context);
     const step = arrangeRow([layoutBadge(index + 1, context), content], COLUMN_GAP);
     const isLast = index === layers.length - 1;
     const connector = isLast ? EMPTY_BLOCK : layoutConnector(step.height + STEP_GAP);
