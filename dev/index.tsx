@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
+
+import { LIGHT_PALETTE } from '../src/theme/palette';
 
 // Skia reads CanvasKit when it is first imported, so the app is imported after the browser is ready.
 const DevApp = lazy(async () => {
@@ -10,7 +12,9 @@ const DevApp = lazy(async () => {
 });
 
 registerRootComponent(() => (
-  <Suspense>
+  <Suspense
+    fallback={<ActivityIndicator size="large" color={LIGHT_PALETTE.brand} style={{ flex: 1 }} />}
+  >
     <DevApp />
   </Suspense>
 ));

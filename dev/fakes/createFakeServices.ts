@@ -37,6 +37,7 @@ function parseLocaleTag(tag: string): DeviceLocale {
 export function createFakeServices(device: FakeDevice, environment: Environment): Services {
   const { createId, database, files, fonts, placeSearch, clipboard, readAsset } = environment;
   const { store } = device;
+  const simulateRead = () => device.simulateOperation('readsFail', 'readsStall');
 
   return {
     appVersion: version,
@@ -50,7 +51,8 @@ export function createFakeServices(device: FakeDevice, environment: Environment)
 
     openDatabase: async () => ({
       execAsync: (source) => database.execAsync(source),
-      getAllAsync: (source, parameters) => database.getAllAsync(source, parameters),
+      getAllAsync: (source, parameters) =>
+        simulateRead().then(() => database.getAllAsync(source, parameters)),
       async runAsync(source, parameters) {
         const growsDatabase = /^(INSERT INTO|REPLACE)/.test(source);
         if (growsDatabase && device.hasCondition('storageFull'))
@@ -60,6 +62,7 @@ export function createFakeServices(device: FakeDevice, environment: Environment)
     }),
     files: {
       ...files,
+      readFile: (path) => simulateRead().then(() => files.readFile(path)),
       async writeFile(path, bytes) {
         if (device.hasCondition('storageFull'))
           throw new StorageFullError(`No space for path "${path}".`);

@@ -4,6 +4,8 @@ import { createStore } from 'zustand';
 export const CONDITIONS = {
   offline: 'Airplane mode',
   storageFull: 'Storage full',
+  readsStall: 'Reading cards and files stalls',
+  readsFail: 'Reading cards and files fails',
   cameraDenied: 'Camera denied',
   cameraFails: 'Camera fails',
   photosDenied: 'Saving to Photos denied',
@@ -63,9 +65,9 @@ export function createFakeDevice(localeTag: string) {
       const others = store.getState().conditions.filter((current) => current !== condition);
       store.setState({ conditions: isOn ? [...others, condition] : others });
     },
-    /** Waits while the device is stalled, then rejects if `failure` is switched on. */
-    async simulateOperation(failure?: Condition) {
-      while (hasCondition('stalled')) {
+    /** Waits while `stall` is switched on, then rejects if `failure` is switched on. */
+    async simulateOperation(failure?: Condition, stall: Condition = 'stalled') {
+      while (hasCondition(stall)) {
         await new Promise<void>((resolve) => {
           const unsubscribe = store.subscribe(() => resolve(unsubscribe()));
         });

@@ -109,3 +109,30 @@ defineScenario(
     await captureScreenshot('importing');
   },
 );
+
+defineScenario(
+  'storage',
+  async ({ t, tapControl, tapLabel, pickSamples, captureScreenshot, toggleCondition }) => {
+    await toggleCondition('readsStall');
+    await tapControl('tabs.favorites', 'tab');
+    await captureScreenshot('list-loading');
+    await toggleCondition('readsFail');
+    await toggleCondition('readsStall');
+    await captureScreenshot('list-failed');
+    await toggleCondition('readsFail');
+
+    await tapControl('tabs.history', 'tab');
+    await tapControl('home.newRouteCard');
+    await toggleCondition('readsStall');
+    await pickSamples('Station gate');
+    await captureScreenshot('route-loading');
+    await tapControl('editor.preview');
+    await captureScreenshot('preview-loading');
+    await tapControl('common.back');
+    await tapLabel(t('route.editPhoto', { number: 1 }));
+    await captureScreenshot('editor-loading');
+    await toggleCondition('readsFail');
+    await toggleCondition('readsStall');
+    await captureScreenshot('photo-missing');
+  },
+);
