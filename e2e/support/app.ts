@@ -33,11 +33,15 @@ export async function startMeetingCard(page: Page, sampleTitle = 'Station gate')
   await expect(page.getByTestId('editor-canvas')).toBeVisible();
 }
 
+async function closeDevPanel(page: Page) {
+  await page.getByTestId('dev-panel').getByRole('button', { name: 'Close' }).tap();
+  await page.waitForTimeout(TAP_INTERVAL_MS);
+}
+
 export async function toggleCondition(page: Page, condition: Condition) {
   await page.getByTestId('dev-tab').tap();
-  const panel = page.getByTestId('dev-panel');
-  await panel.getByRole('radio', { name: CONDITIONS[condition] }).tap();
-  await panel.getByRole('button', { name: 'Close' }).tap();
+  await page.getByRole('radio', { name: CONDITIONS[condition] }).tap();
+  await closeDevPanel(page);
 }
 
 /** Taps Share in Preview and returns the shared file. */
@@ -46,7 +50,7 @@ export async function shareAndDownload(page: Page) {
   const pendingDownload = page.waitForEvent('download');
   await tapButton(page, 'Download');
   const bytes = await readFile(await (await pendingDownload).path());
-  await page.getByTestId('dev-panel').getByRole('button', { name: 'Close' }).tap();
+  await closeDevPanel(page);
   return bytes;
 }
 
