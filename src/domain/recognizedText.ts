@@ -1,4 +1,5 @@
 import type { Rect } from './geometry';
+import { CJK_RANGES } from './text';
 
 export type TextScript = 'Latin' | 'Japanese' | 'Chinese' | 'Korean';
 
@@ -9,6 +10,8 @@ export interface RecognizedLine {
   frame: Rect | null;
 }
 
+const LATIN_LETTER = /[A-Za-z]/g;
+const CJK = new RegExp(`[${CJK_RANGES}]`, 'g');
 const KANA = /[\u3041-\u30FA]/g;
 const HAN = /[\u3400-\u9FFF]/g;
 const HANGUL = /[\uAC00-\uD7A3]/g;
@@ -25,6 +28,9 @@ function countMatches(text: string, pattern: RegExp): number {
  * its characters that only its own model can produce; for Latin text the Latin model wins.
  */
 function scoreLine({ text, script }: RecognizedLine): number {
+  // A CJK model can misread one letter of Latin text as a character of its own, such as B as 日.
+  const isMostlyLatin = countMatches(text, LATIN_LETTER) >= 4 && countMatches(text, CJK) <= 1;
+  if (script !== 'Latin' && isMostlyLatin) return 0;
   switch (script) {
     case 'Latin':
       return 0.5;

@@ -24,6 +24,8 @@ test('the same text at two positions is listed once', () => {
 
 test.each([
   ['Keikyū Line', { Japanese: 'Keikyu Llne', Latin: 'Keikyū Line' }],
+  ['Gate B', { Chinese: 'Gate 日', Latin: 'Gate B' }],
+  ['Exit 東口', { Latin: 'Exit RO', Japanese: 'Exit 東口' }],
   ['京急線のりば', { Latin: 'R#OY', Chinese: '京急線0', Japanese: '京急線のりば' }],
   ['출구', { Latin: '37', Japanese: '喜子', Korean: '출구' }],
   ['到达大厅', { Latin: 'EIX', Japanese: '到大', Chinese: '到达大厅' }],
