@@ -41,6 +41,7 @@ async function closeDevPanel(page: Page) {
 export async function toggleCondition(page: Page, condition: Condition) {
   await page.getByTestId('dev-tab').tap();
   await page.getByRole('radio', { name: CONDITIONS[condition] }).tap();
+  await page.waitForTimeout(TAP_INTERVAL_MS);
   await closeDevPanel(page);
 }
 
