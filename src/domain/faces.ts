@@ -2,7 +2,7 @@ import { containsPoint, getAnnotationFields } from './annotations/annotationBox'
 import type { Annotation, PhotoLayer } from './card';
 import { addAnnotations } from './cardEdits';
 import { getCropRect } from './cropRect';
-import { clamp, getRectCenter, type Rect } from './geometry';
+import { getRectCenter, type Rect } from './geometry';
 
 /** Fractions of a face box. A detector's tight box leaves hair, ears and chin recognisable. */
 const FACE_PADDING = { side: 0.3, top: 0.5, bottom: 0.3 };
@@ -29,8 +29,8 @@ export function isFaceVisible(face: Rect, layer: PhotoLayer): boolean {
       y: face.y + face.height * yFraction,
     })),
   )
-    .filter(({ x }) => x === clamp(x, crop.x, crop.x + crop.width))
-    .filter(({ y }) => y === clamp(y, crop.y, crop.y + crop.height))
+    .filter(({ x }) => x >= crop.x && x <= crop.x + crop.width)
+    .filter(({ y }) => y >= crop.y && y <= crop.y + crop.height)
     .some((point) => !mosaics.some((mosaic) => containsPoint(mosaic, layer, point)));
 }
 

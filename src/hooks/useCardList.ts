@@ -20,7 +20,7 @@ export function useCardList(filter: CardFilter) {
     status: query.status,
     summaries: query.data?.pages.flat() ?? [],
     loadNextPage: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
-    reload: () => void query.refetch(),
+    reloadCards: () => void query.refetch(),
   };
 }
 

@@ -12,11 +12,14 @@ export function usePhotoImport() {
   const { showCardEditor } = useAppNavigation();
   const showError = useErrorToast();
 
-  async function importUris(...request: Parameters<typeof importPhotos>) {
-    const [, uris] = request;
+  async function importUris(
+    target: PhotoTarget,
+    uris: string[],
+    options?: { keepsFiles: boolean },
+  ) {
     if (uris.length === 0) return;
     const { card, errors } = await overlays.runWithProgress(t('photoSource.importing'), () =>
-      importPhotos(...request),
+      importPhotos(target, uris, options),
     );
     if (card) showCardEditor(card.kind);
     if (errors.length > 0) showError(errors[0]);

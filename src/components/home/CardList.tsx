@@ -39,7 +39,7 @@ export function CardList({ list, header, emptyState }: CardListProps) {
       <EmptyState
         icon="alert-circle-outline"
         title={t('home.loadFailed')}
-        action={{ label: t('common.retry'), onPress: list.reload }}
+        action={{ label: t('common.retry'), onPress: list.reloadCards }}
       />
     ),
   };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLocale } from '../../hooks/useLocale';
@@ -69,7 +69,7 @@ export const CardRow = memo(function CardRow({ summary }: { summary: CardSummary
               {summary.thumbnailUri !== '' && (
                 <Image
                   source={{ uri: services.files.getUri(summary.thumbnailUri) }}
-                  style={styles.thumbnail}
+                  style={StyleSheet.absoluteFill}
                 />
               )}
             </View>
@@ -102,6 +102,5 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'center',
     backgroundColor: palette.surfaceMuted,
   },
-  thumbnail: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   text: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: SPACING.xs },
 }));

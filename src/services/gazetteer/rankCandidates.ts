@@ -1,6 +1,4 @@
-import { getDistance } from 'geolib';
-
-import type { Coordinates } from '../../domain/coordinates';
+import { measureDistance, type Coordinates } from '../../domain/coordinates';
 import { joinAreaNames, matchName, type NameMatch } from './matchName';
 import { normalizeText } from './normalizeText';
 import type { ParsedQuery } from './parseQuery';
@@ -155,6 +153,10 @@ export function rankCandidates(
   near: Coordinates | null,
 ): RankedCandidate[] {
   return candidates.flatMap((candidate) =>
-    rankCandidate({ query, candidate, distanceKm: near && getDistance(near, candidate) / 1000 }),
+    rankCandidate({
+      query,
+      candidate,
+      distanceKm: near && measureDistance(near, candidate) / 1000,
+    }),
   );
 }
